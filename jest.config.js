@@ -1,0 +1,29 @@
+// Runs every test on the iOS preset, and the tests that render (*.test.tsx) on Android's too.
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'react-error-boundary',
+];
+
+function createProject(platform, testFilePattern) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/{src,test,dev}/**/${testFilePattern}`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+    transform: { '\\.md$': '<rootDir>/tools/jestMarkdownTransformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
+};
