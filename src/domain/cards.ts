@@ -1,7 +1,7 @@
 // The 40-card Spanish deck.
 export const suits = ['oros', 'copas', 'espadas', 'bastos'] as const;
 export const ranks = [1, 2, 3, 4, 5, 6, 7, 10, 11, 12] as const;
-export const handSize = 4;
+export const HAND_SIZE = 4;
 
 export type Suit = (typeof suits)[number];
 export type Rank = (typeof ranks)[number];
