@@ -16,7 +16,12 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { eqeqeq: 'error', 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      eqeqeq: 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // i18next and fast-check document their use through the default export.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
@@ -25,6 +30,7 @@ module.exports = defineConfig([
     ignores: ['**/*.test.{ts,tsx}', '**/*.spec.ts'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },

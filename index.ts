@@ -1,0 +1,10 @@
+// The phone entry point: runs the app on the real services.
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { phoneServices } from '@/services/phoneServices';
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services: phoneServices }));

@@ -1,0 +1,65 @@
+// A pill-shaped search field with a clear button.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/theme';
+
+import { AppIcon } from './AppIcon';
+import { IconAction } from './IconAction';
+
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'autoCapitalize' | 'onSubmitEditing' | 'returnKeyType' | 'submitBehavior'
+> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
+      <AppIcon name="magnify" color="onSurfaceVariant" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={[styles.input, { color: colors.onSurface }]}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconAction
+          icon="close"
+          size={20}
+          label={t('common.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.pill,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

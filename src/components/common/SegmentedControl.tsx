@@ -1,0 +1,66 @@
+// A pill of mutually exclusive options. Paper's SegmentedButtons are under 48 dp.
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radius, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { TouchTarget } from './TouchTarget';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { borderColor: colors.outline }, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <TouchTarget
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && { backgroundColor: colors.primaryContainer }]}
+          >
+            <AppText
+              variant="titleSmall"
+              align="center"
+              color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {option.label}
+            </AppText>
+          </TouchTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.pill, overflow: 'hidden' },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+});

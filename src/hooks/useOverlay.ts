@@ -1,0 +1,17 @@
+// What every sheet and dialog does while it is open.
+import { useEffect, useEffectEvent } from 'react';
+
+import { registerOverlay } from '@/stores/overlayStore';
+
+import { useServices } from './appContexts';
+
+/** While `isOpen`, hides the screen from screen readers and sends Android's back to `onDismiss`. */
+export function useOverlay(isOpen: boolean, onDismiss: () => void): void {
+  const { appWindow } = useServices();
+  const dismissOverlay = useEffectEvent(onDismiss);
+  useEffect(() => (isOpen ? registerOverlay() : undefined), [isOpen]);
+  useEffect(
+    () => (isOpen ? appWindow.interceptBackButton(() => dismissOverlay()) : undefined),
+    [isOpen, appWindow],
+  );
+}

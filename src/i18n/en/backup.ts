@@ -1,0 +1,4 @@
+// English texts of Backup.
+export const backup = {
+  title: 'Backup',
+};

@@ -1,0 +1,4 @@
+// English texts of History.
+export const history = {
+  title: 'History',
+};

@@ -1,0 +1,4 @@
+// English texts of Leagues.
+export const leagues = {
+  title: 'Leagues',
+};

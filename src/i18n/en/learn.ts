@@ -1,0 +1,4 @@
+// English texts of Learn.
+export const learn = {
+  title: 'Learn',
+};

@@ -1,0 +1,4 @@
+// English texts of Play.
+export const play = {
+  title: 'Play',
+};

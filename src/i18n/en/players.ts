@@ -1,0 +1,4 @@
+// English texts of Players.
+export const players = {
+  title: 'Players',
+};

@@ -1,0 +1,4 @@
+// English texts of Settings.
+export const settings = {
+  title: 'Settings',
+};

@@ -1,0 +1,6 @@
+// Spanish texts of Backup.
+import type { backup as english } from '../en/backup';
+
+export const backup: typeof english = {
+  title: 'Copia de seguridad',
+};

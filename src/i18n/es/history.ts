@@ -1,0 +1,6 @@
+// Spanish texts of History.
+import type { history as english } from '../en/history';
+
+export const history: typeof english = {
+  title: 'Historial',
+};

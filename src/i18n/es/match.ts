@@ -1,0 +1,37 @@
+// Spanish texts about a match, shared by the screens that show one.
+import type { match as english } from '../en/match';
+
+export const match: typeof english = {
+  team: { A: 'Pareja A', B: 'Pareja B' },
+  lance: { grande: 'Grande', chica: 'Chica', pares: 'Pares', juego: 'Juego', punto: 'Punto' },
+  juegoOrPunto: 'Juego/Punto',
+  ordago: 'Órdago',
+  game: 'Juego {{game}}',
+  actions: 'Jugadas',
+  stones_one: '{{count}} piedra',
+  stones_other: '{{count}} piedras',
+  vacas_one: '{{count}} vaca',
+  vacas_other: '{{count}} vacas',
+  abandoned: 'Abandonada',
+  recorded: 'Resultado anotado',
+  wonBy: 'gana {{team}}',
+  vacaFor: 'Vaca para {{team}}',
+  renameTeams: 'Cambiar los nombres',
+  namesMustDiffer: 'Las parejas deben llamarse distinto',
+  pointsPerGame: 'Piedras por juego',
+  vacasToWin: 'Vacas para ganar',
+  log: {
+    correction: 'Corrección',
+    betRefused: '{{lance}}, envite no querido',
+    raiseRefused: '{{lance}}, revoque no querido',
+    betHeld: 'Envite de {{stake}} a {{lance}}',
+    betCleared: '{{lance}}: envite anulado',
+    skipped: '{{lance}} sin contar',
+    mano: 'Mano: {{name}}',
+    manoRemoved: 'Sin marca de mano',
+    undo: 'Deshacer',
+    undone: 'deshecho',
+    vaca: 'Vaca',
+    empty: 'Aún no hay piedras. Aquí saldrá cada jugada.',
+  },
+};

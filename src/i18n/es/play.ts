@@ -1,0 +1,6 @@
+// Spanish texts of Play.
+import type { play as english } from '../en/play';
+
+export const play: typeof english = {
+  title: 'Jugar',
+};

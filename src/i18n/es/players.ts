@@ -1,0 +1,6 @@
+// Spanish texts of Players.
+import type { players as english } from '../en/players';
+
+export const players: typeof english = {
+  title: 'Jugadores',
+};

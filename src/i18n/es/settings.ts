@@ -1,0 +1,6 @@
+// Spanish texts of Settings.
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  title: 'Ajustes',
+};

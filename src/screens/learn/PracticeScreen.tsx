@@ -1,0 +1,10 @@
+// The shell of PracticeScreen.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailScaffold } from '@/components/common/DetailScaffold';
+
+export function PracticeScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <DetailScaffold title={t('learn.title')}>{null}</DetailScaffold>;
+}
