@@ -14,3 +14,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// FlashList renders no rows until it has measured its window, which has no size under Jest.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
+  };
+});

@@ -1,0 +1,4 @@
+// The states of the history screens.
+import type { Scene } from './scene';
+
+export const historyScenes: Scene[] = [];
