@@ -38,8 +38,13 @@ export type Illustration =
   | { kind: 'signals'; isRegional: boolean; signals: Signal[] }
   | { kind: 'calls'; calls: Call[] }
   | { kind: 'seats'; labels: string[] }
-  | { kind: 'stones'; piles: { count: number; label: string }[] }
+  | { kind: 'stones'; count: number; label: string }
   | { kind: 'keys'; keys: { label: string; value: string }[]; actionLabel: string };
+
+export type IllustrationOf<Kind extends Illustration['kind']> = Extract<
+  Illustration,
+  { kind: Kind }
+>;
 
 function parseOption<Option extends string>(text: string, options: readonly Option[]): Option {
   const option = options.find((candidate) => candidate === text);
@@ -109,7 +114,7 @@ export function parseIllustration(info: string, body: string): Illustration {
     case 'seats':
       return { kind, labels: rows.flat() };
     case 'stones':
-      return { kind, piles: rows.map(([count, label = '']) => ({ count: Number(count), label })) };
+      return { kind, count: Number(option), label: body.trim() };
     case 'keys':
       return {
         kind,
