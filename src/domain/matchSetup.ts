@@ -1,6 +1,13 @@
 // The inputs of a new match and their validation.
 import type { League } from './league';
-import { PLAYERS_PER_TEAM, type Match, type MatchRules, type Team, type TeamNames } from './match';
+import {
+  PLAYERS_PER_TEAM,
+  TEAMS,
+  type Match,
+  type MatchRules,
+  type Team,
+  type TeamNames,
+} from './match';
 import { findNameLengthError, MAX_TEAM_NAME_LENGTH, type NameError } from './names';
 import type { Player } from './player';
 import { getNameKey } from './text';
@@ -11,9 +18,12 @@ export interface PlayerChoice {
   name: string;
 }
 
-export interface MatchSetup extends TeamNames, MatchRules {
+export interface Lineups {
   teamAPlayers: PlayerChoice[];
   teamBPlayers: PlayerChoice[];
+}
+
+export interface MatchSetup extends TeamNames, MatchRules, Lineups {
   leagueId: string | null;
   fixtureId: string | null;
   rematchOf: string | null;
@@ -26,7 +36,6 @@ export type LineupError = 'duplicatePlayer' | 'unavailablePlayer' | 'notMember' 
 export interface MatchSetupErrors {
   names: TeamNameErrors;
   lineups: Record<Team, LineupError | null>;
-  isLeagueMissing: boolean;
 }
 
 /** The players and leagues that a setup is checked against. */
@@ -65,13 +74,11 @@ export function validateMatchSetup(setup: MatchSetup, roster: Roster): MatchSetu
   return {
     names: validateTeamNames(setup),
     lineups: { A: findLineupError(setup, 'A', roster), B: findLineupError(setup, 'B', roster) },
-    isLeagueMissing:
-      setup.leagueId !== null && !roster.leagues.some(({ id }) => id === setup.leagueId),
   };
 }
 
-export function hasSetupErrors({ names, lineups, isLeagueMissing }: MatchSetupErrors): boolean {
-  return Boolean(names.A || names.B || lineups.A || lineups.B || isLeagueMissing);
+export function hasSetupErrors({ names, lineups }: MatchSetupErrors): boolean {
+  return Boolean(names.A || names.B || lineups.A || lineups.B);
 }
 
 /** The same teams, rules and league as `match`. A fixture is played once, so it is not kept. */
@@ -87,4 +94,24 @@ export function createRematchSetup(match: Match): MatchSetup {
     fixtureId: null,
     rematchOf: match.id,
   };
+}
+
+/** The team that gets the next player: `preferredTeam` if it has a free slot, else the other. */
+export function findTeamWithFreeSlot(lineups: Lineups, preferredTeam: Team): Team | null {
+  const hasFreeSlot = (team: Team): boolean =>
+    lineups[`team${team}Players`].length < PLAYERS_PER_TEAM;
+  return [preferredTeam, ...TEAMS].find(hasFreeSlot) ?? null;
+}
+
+/** A match settles its fixture only while its league and both pairs are the fixture's. */
+export function resolveFixtureId(setup: MatchSetup, initialSetup: MatchSetup): string | null {
+  const getPairKey = (lineups: Lineups, team: Team): string =>
+    lineups[`team${team}Players`]
+      .map(({ id }) => id)
+      .sort()
+      .join();
+  const hasSamePairs = TEAMS.every(
+    (team) => getPairKey(setup, team) === getPairKey(initialSetup, team),
+  );
+  return hasSamePairs && setup.leagueId === initialSetup.leagueId ? initialSetup.fixtureId : null;
 }

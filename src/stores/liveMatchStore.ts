@@ -23,8 +23,8 @@ export interface LiveMatch {
   timer: MatchTimer;
   /** Reads the match again, after a write that may have changed it. */
   reload(): Promise<void>;
-  /** Returns null, and starts nothing, while another match is in progress, unless it replaces it. */
-  start(setup: MatchSetup, options: { replacesMatch: boolean }): Promise<MatchState | null>;
+  /** Returns null, and starts nothing, while a match other than `replacedMatchId` is in progress. */
+  start(setup: MatchSetup, replacedMatchId?: string): Promise<MatchState | null>;
   /** Returns null if the command did not apply. */
   dispatch(command: Command): Promise<Transition | null>;
   /** Stops the timer and saves its time. */
@@ -64,9 +64,9 @@ export function createLiveMatchStore(matches: MatchRepository, clock: Clock): St
           );
         }),
 
-      start: (setup, { replacesMatch }) =>
+      start: (setup, replacedMatchId) =>
         mutex.runExclusive(async () => {
-          if (isInProgress() && !replacesMatch) return null;
+          if (isInProgress() && get().matchState?.match.id !== replacedMatchId) return null;
           const matchState = await matches.startMatch(setup);
           publishMatchState(matchState);
           return matchState;

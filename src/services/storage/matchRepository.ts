@@ -5,6 +5,7 @@ import {
   type Coordinates,
   type Match,
   type MatchPlayer,
+  type Team,
   type TeamNames,
 } from '@/domain/match';
 import type { MatchSetup, PlayerChoice } from '@/domain/matchSetup';
@@ -13,7 +14,7 @@ import { cleanText } from '@/domain/text';
 
 import { insertAction, selectActions } from './actionRows';
 import { updateRow, type SqlConnection, type SqlValue } from './database';
-import { insertMatch, selectMatches } from './matchRows';
+import { insertMatch, insertMatchPlayers, selectMatches } from './matchRows';
 import { findOrInsertPlayer } from './playerRepository';
 import type { StorageContext } from './storageContext';
 
@@ -29,6 +30,8 @@ export interface MatchRepository {
   saveLocation(matchId: string, location: Coordinates): Promise<void>;
   saveNotes(matchId: string, notes: string): Promise<void>;
   renameTeams(matchId: string, teamNames: TeamNames): Promise<void>;
+  /** Exchanges the seats of a team's two players, which sets the order in which the mano moves. */
+  swapSeats(match: Match, team: Team): Promise<void>;
   abandonMatchInProgress(): Promise<void>;
   deleteMatch(matchId: string): Promise<void>;
 }
@@ -144,6 +147,13 @@ export function createMatchRepository(context: StorageContext): MatchRepository 
     saveNotes: (matchId, notes) => updateMatch(matchId, { notes }),
     renameTeams: (matchId, teamNames) => updateMatch(matchId, cleanTeamNames(teamNames)),
     abandonMatchInProgress: () => database.write(abandonMatchInProgress),
+
+    swapSeats: (match, team) =>
+      database.write(async (connection) => {
+        const swappedPlayers = [...match[`team${team}Players`]].reverse();
+        await connection.runAsync('DELETE FROM matchPlayers WHERE matchId = ?', [match.id]);
+        await insertMatchPlayers(connection, { ...match, [`team${team}Players`]: swappedPlayers });
+      }),
 
     deleteMatch: (matchId) =>
       database.write(async (connection) => {
