@@ -19,7 +19,8 @@ export interface SearchResult extends DocumentPosition {
   excerpt: string;
 }
 
-export const MAX_SEARCH_RESULT_COUNT = 20;
+/** Few enough to render within a frame of each keystroke. */
+const MAX_SEARCH_RESULT_COUNT = 10;
 
 /** Returns the folded words, each preceded by a space so that `includes` matches a word prefix. */
 function getSearchTerms(text: string): string[] {
@@ -68,7 +69,7 @@ function getLineScore({ searchText }: SearchLine, terms: readonly string[]): num
   return patterns.filter((pattern) => `${searchText} `.includes(pattern)).length;
 }
 
-/** Returns the sections that contain every word of `query`, best first. A title counts double. */
+/** Returns the best sections that contain every word of `query`. A title counts double. */
 export function searchDocument(index: readonly SearchIndexEntry[], query: string): SearchResult[] {
   const terms = getSearchTerms(query);
   if (terms.length === 0) return [];

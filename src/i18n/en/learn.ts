@@ -12,7 +12,7 @@ export const learn = {
     rulesSummary: 'Look it up and settle the dispute',
     signalsSummary: 'Tell your partner without a word',
     tools: 'Tools',
-    comparerSummary: 'Tap in the hands and see every lance',
+    comparerSummary: 'Compare up to four hands',
     practiceSummary: 'Two hands, one lance. Pick the winner',
   },
   reader: {

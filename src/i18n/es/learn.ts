@@ -14,7 +14,7 @@ export const learn: typeof english = {
     rulesSummary: 'Búscalo y zanja la discusión',
     signalsSummary: 'Díselo a tu compañero sin hablar',
     tools: 'Herramientas',
-    comparerSummary: 'Marca las cartas y mira cada lance',
+    comparerSummary: 'Compara hasta cuatro manos',
     practiceSummary: 'Dos manos, un lance. Elige cuál gana',
   },
   reader: {

@@ -67,7 +67,12 @@ export function GuideCard({ onPress }: GuideCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  figures: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   leftFigure: { transform: [{ translateY: 6 }, { rotate: '-8deg' }] },
   rightFigure: { transform: [{ translateY: 6 }, { rotate: '8deg' }] },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -20,7 +20,12 @@ export function CardsIllustration({ items }: IllustrationOf<'cards'>): ReactElem
       {items.map(({ card, label }, index) => (
         <View key={index} style={styles.item}>
           <SpanishCard rank={card.rank} suit={card.suit} width="100%" />
-          <AppText variant="labelMedium" color="onFelt" style={styles.label}>
+          <AppText
+            variant="labelMedium"
+            color="onFelt"
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </View>

@@ -27,7 +27,7 @@ export function SeatsIllustration({ labels }: IllustrationOf<'seats'>): ReactEle
           size={40}
           style={{ borderWidth: 3, borderColor: seatIndex === 0 ? colors.gold : colors.onFelt }}
         />
-        <AppText variant="labelMedium" color="onFelt">
+        <AppText variant="labelMedium" color="onFelt" maxFontSizeMultiplier={1.2}>
           {labels[seatIndex]}
         </AppText>
       </View>

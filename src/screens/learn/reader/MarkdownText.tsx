@@ -7,6 +7,8 @@ import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { type AppTheme, fontFamilies, radius, spacing, useAppTheme } from '@/theme';
 
+import { MarkdownTable } from './MarkdownTable';
+
 interface MarkdownTextProps {
   text: string;
 }
@@ -29,13 +31,7 @@ function createStyles({ colors, fonts }: AppTheme): Record<string, TextStyle> {
     blockquote: { ...fonts.bodyMedium, color: colors.onPrimaryContainer },
     bullet_list: { gap: spacing.sm },
     ordered_list: { gap: spacing.sm },
-    table: {
-      ...fonts.bodyMedium,
-      borderColor: colors.outlineVariant,
-      borderRadius: radius.chip,
-      backgroundColor: colors.surface,
-      overflow: 'hidden',
-    },
+    table: fonts.bodyMedium,
     thead: { ...bold, backgroundColor: colors.surfaceVariant },
     tr: {
       borderBottomWidth: 0,
@@ -56,6 +52,7 @@ function createRules({ colors }: AppTheme): RenderRules {
     );
   };
   return {
+    table: (node, children) => <MarkdownTable key={node.key}>{children}</MarkdownTable>,
     th: renderCell,
     td: renderCell,
     list_item: (node, children, [list]) => (

@@ -52,9 +52,9 @@ export function SearchablePage({
       )}
       {results.length > 0 && (
         <ScrollBody style={styles.results}>
-          {results.map((result) => (
+          {results.map((result, index) => (
             <PressableCard
-              key={`${result.pageIndex}.${result.sectionIndex}`}
+              key={index}
               label={`${result.title}, ${result.pageTitle}`}
               accessibilityHint={result.excerpt}
               onPress={() => onOpen(result)}
