@@ -3,9 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryView } from '@/components/common/QueryView';
+import { AppText } from '@/components/common/AppText';
+import { PillButton } from '@/components/common/PillButton';
+import { LoadingView, QueryView } from '@/components/common/QueryView';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import type { Match } from '@/domain/match';
 import { useSession } from '@/hooks/appContexts';
@@ -32,6 +35,30 @@ function renderMatchCard(match: Match): ReactElement {
   return <MatchCard match={match} />;
 }
 
+interface NextPageViewProps {
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
+function NextPageView({ hasFailed, onRetry }: NextPageViewProps): ReactElement {
+  const { t } = useTranslation();
+  if (!hasFailed) return <LoadingView />;
+  return (
+    <View style={styles.failure}>
+      <AppText role="alert" color="onSurfaceVariant" align="center">
+        {t('history.olderMatchesFailed')}
+      </AppText>
+      <PillButton
+        isCompact
+        mode="tonal"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={onRetry}
+      />
+    </View>
+  );
+}
+
 export function MatchList({
   filter,
   header,
@@ -49,6 +76,14 @@ export function MatchList({
     enabled: useIsFocused(),
   });
 
+  const { data, refetch, isError, isFetchNextPageError } = query;
+
+  async function loadNextPage(): Promise<void> {
+    // Fetching a page cancels a reload in flight, which would leave stale rows, so that goes first.
+    if (query.isRefetching) await refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   function renderRow(matches: Match[], match: Match, index: number): ReactElement {
     const month = formatMonth(match.startedAt);
     const previousMatch = matches[index - 1];
@@ -62,7 +97,7 @@ export function MatchList({
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={{ data, refetch, isError: isError && !isFetchNextPageError }}>
       {(matches) =>
         matches.length === 0 ? (
           emptyView
@@ -71,10 +106,18 @@ export function MatchList({
             data={matches}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => renderRow(matches, item, index)}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            onEndReached={() => query.hasNextPage && loadNextPage()}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={header}
+            ListFooterComponent={
+              query.hasNextPage ? (
+                <NextPageView
+                  hasFailed={isFetchNextPageError && !query.isFetching}
+                  onRetry={loadNextPage}
+                />
+              ) : null
+            }
             contentContainerStyle={styles.content}
           />
         )
@@ -85,5 +128,6 @@ export function MatchList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  failure: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   row: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,6 +1,55 @@
-// Spanish texts of History.
+// Spanish texts of History and Match Detail.
 import type { history as english } from '../en/history';
 
 export const history: typeof english = {
   title: 'Historial',
+  empty: 'Aún no hay partidas: empieza una desde Jugar.',
+  goToPlay: 'Ir a Jugar',
+  leagueFilter: 'Filtrar por liga',
+  allLeagues: 'Todas',
+  emptyLeague: 'Aún no hay partidas en esta liga.',
+  showAll: 'Ver todas las partidas',
+  olderMatchesFailed: 'No se han podido cargar las partidas anteriores.',
+  deletion: {
+    action: 'Eliminar la partida',
+    title: '¿Eliminar esta partida?',
+    message: 'El resultado, las notas y las jugadas se borran para siempre.',
+    leagueMessage: 'Dejará de contar en la clasificación de {{league}}.',
+    done: 'Partida eliminada',
+  },
+  detail: {
+    title: 'Partida',
+    missing: 'Esta partida se ha eliminado.',
+    share: 'Compartir el resumen',
+    points: 'a {{points}} piedras',
+    goal_one: 'a {{count}} vaca',
+    goal_other: 'a {{count}} vacas',
+    startedAt: 'Hora de inicio: {{time}}',
+    abandonedAt: 'Abandonada en el juego {{game}}, con {{score}}',
+    recordedHint: 'Se jugó en otra mesa, así que no tiene jugadas ni duración.',
+    correctResult: 'Corregir el resultado',
+    emptyLog: 'En esta partida no se apuntó nada.',
+  },
+  chart: {
+    games: 'Juegos',
+    wonBy: 'Juego para {{team}}',
+    ordagoBy: 'Órdago para {{team}}',
+    unfinished: 'Sin terminar',
+    lances: 'Piedras por lance',
+  },
+  map: {
+    label: 'Mapa del lugar de la partida',
+    openInMaps: 'Abrir en mapas',
+    openFailed: 'No se han podido abrir los mapas',
+    show: 'Ver mapa',
+    hide: 'Ocultar',
+    notice: 'Al ver el mapa, OpenStreetMap recibe la zona y tu dirección IP.',
+    failed: 'No se ha podido cargar el mapa. Comprueba la conexión.',
+    timedOut: 'El mapa ha tardado demasiado en cargar.',
+    attribution: '© Colaboradores de OpenStreetMap',
+  },
+  summary: {
+    winner: 'Gana: {{team}}',
+    byOrdago: 'de órdago',
+  },
 };
