@@ -19,8 +19,7 @@ export interface SearchResult extends DocumentPosition {
   excerpt: string;
 }
 
-/** Few enough to render within a frame of each keystroke. */
-const MAX_SEARCH_RESULT_COUNT = 10;
+const MAX_SEARCH_RESULT_COUNT = 20;
 
 /** Returns the folded words, each preceded by a space so that `includes` matches a word prefix. */
 function getSearchTerms(text: string): string[] {
