@@ -17,7 +17,12 @@ function createProject(platform, testFilePattern) {
     testMatch: [`<rootDir>/{src,test,dev}/**/${testFilePattern}`],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@assets/(.*)$': '<rootDir>/assets/$1',
+      // The sources that Metro bundles. The CommonJS build loads native modules that Jest lacks.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { '\\.md$': '<rootDir>/tools/jestMarkdownTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
