@@ -5,6 +5,7 @@ import { showToast } from '@/stores/toastStore';
 
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserAppWindow } from './standIns/browserAppWindow';
+import { browserBackupFiles } from './standIns/browserBackupFiles';
 import { drawnMapView } from './standIns/drawnMapView';
 
 /** Plaza del Castillo, Pamplona. A desktop browser's fix needs an online lookup. */
@@ -14,6 +15,7 @@ export function createBrowserServices(): Services {
   return {
     ...phoneServices,
     appWindow: browserAppWindow,
+    backupFiles: browserBackupFiles,
     DatePicker: BrowserDatePicker,
     haptics: { playImpact: () => undefined },
     links: {

@@ -10,6 +10,8 @@ import type { MapView } from '@/services/device/mapView';
 import type { KeyValueCache, Services } from '@/services/services';
 import type { SqlConnection } from '@/services/storage/database';
 
+import { createFakeBackupFiles } from './fakeBackupFiles';
+
 export const FAKE_FIX = { lat: 42.8125, lon: -1.6458, accuracyM: 12 };
 
 /** The permission starts undetermined; `behaviour` is the user's answer and what follows it. */
@@ -48,6 +50,7 @@ export function createFakeServices(connection: SqlConnection): Services {
     getLocaleTags: () => ['en-GB'],
     appVersion: '1.2.3',
     appWindow: { ...nativeAppWindow, hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
+    backupFiles: createFakeBackupFiles(),
     cache: createFakeCache(),
     clock: { getDate: () => new Date(), getMonotonicMs: () => performance.now() },
     DatePicker: FakeDatePicker,

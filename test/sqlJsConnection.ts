@@ -1,5 +1,5 @@
 // An in-memory SQLite database behind the app's connection interface, so that tests run real SQL.
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '@/services/storage/database';
 
@@ -11,11 +11,15 @@ export interface TestConnection extends SqlConnection {
   selectRows<Row = Record<string, SqlValue>>(sql: string, params?: SqlValue[]): Row[];
 }
 
-const sqlJsPromise = initSqlJs();
+/** One instance, so that all databases share a file system and can attach each other. */
+export const sqlJsPromise: Promise<SqlJsStatic> = initSqlJs();
 
 /** `fileBytes` is the content of a database file; without it the database is empty. */
 export async function createTestConnection(fileBytes?: Uint8Array): Promise<TestConnection> {
-  const sqlite = new (await sqlJsPromise).Database(fileBytes);
+  return wrapDatabase(new (await sqlJsPromise).Database(fileBytes));
+}
+
+export function wrapDatabase(sqlite: SqlJsDatabase): TestConnection {
   const connection: TestConnection = {
     sqlite,
     beforeStatement: null,

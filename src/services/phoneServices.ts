@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { nativeAppWindow } from './device/appWindow';
+import { expoBackupFiles } from './device/backupFiles';
 import { NativeDatePicker } from './device/datePicker';
 import { expoHaptics } from './device/haptics';
 import { expoKeepAwake } from './device/keepAwake';
@@ -22,6 +23,7 @@ export const phoneServices: Services = {
   getLocaleTags: () => getLocales().map(({ languageTag }) => languageTag),
   appVersion: Constants.expoConfig?.version ?? '',
   appWindow: nativeAppWindow,
+  backupFiles: expoBackupFiles,
   cache: AsyncStorage,
   clock: { getDate: () => new Date(), getMonotonicMs: () => performance.now() },
   DatePicker: NativeDatePicker,

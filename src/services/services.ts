@@ -2,6 +2,7 @@
 import type { ComponentType } from 'react';
 
 import type { AppWindowService } from './device/appWindow';
+import type { BackupFileService } from './device/backupFiles';
 import type { DatePickerProps } from './device/datePicker';
 import type { HapticsService } from './device/haptics';
 import type { KeepAwakeService } from './device/keepAwake';
@@ -30,6 +31,7 @@ export interface Services {
   getLocaleTags(): string[];
   appVersion: string;
   appWindow: AppWindowService;
+  backupFiles: BackupFileService;
   cache: KeyValueCache;
   clock: Clock;
   DatePicker: ComponentType<DatePickerProps>;
