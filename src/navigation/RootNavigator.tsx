@@ -6,12 +6,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { MatchDetailScreen } from '@/screens/history/MatchDetailScreen';
+import { FixtureSetupScreen } from '@/screens/leagues/FixtureSetupScreen';
+import { LeagueDetailScreen } from '@/screens/leagues/LeagueDetailScreen';
+import { LeagueFormScreen } from '@/screens/leagues/LeagueFormScreen';
 import { RecordResultScreen } from '@/screens/leagues/RecordResultScreen';
 import { HandComparerScreen } from '@/screens/learn/HandComparerScreen';
 import { PracticeScreen } from '@/screens/learn/PracticeScreen';
 import { ReaderScreen } from '@/screens/learn/ReaderScreen';
 import { LiveMatchScreen } from '@/screens/play/LiveMatchScreen';
 import { MatchSetupScreen } from '@/screens/play/MatchSetupScreen';
+import { PlayerProfileScreen } from '@/screens/players/PlayerProfileScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -47,6 +51,10 @@ export function RootNavigator(): ReactElement {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+        <Stack.Screen name="PlayerProfile" component={PlayerProfileScreen} />
+        <Stack.Screen name="LeagueForm" component={LeagueFormScreen} />
+        <Stack.Screen name="LeagueDetail" component={LeagueDetailScreen} />
+        <Stack.Screen name="FixtureSetup" component={FixtureSetupScreen} />
         <Stack.Screen name="RecordResult" component={RecordResultScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -18,6 +18,12 @@ export type StackParams = {
   /** The Scoreboard while the match is in progress, and the End screen once it is won. */
   LiveMatch: undefined;
   MatchDetail: { matchId: string };
+  /** With `leagueId`, only that league's matches. */
+  PlayerProfile: { playerId: string; leagueId?: string };
+  /** Creates a league, or edits the one with `leagueId`. */
+  LeagueForm: { leagueId: string } | undefined;
+  LeagueDetail: { leagueId: string };
+  FixtureSetup: { leagueId: string };
   RecordResult: { leagueId: string; fixtureId?: string } | { matchId: string };
   Settings: undefined;
   About: undefined;

@@ -1,10 +1,61 @@
-// The shell of PlayerListScreen.
-import type { ReactElement } from 'react';
+// The Players tab: a searchable list of players, with the archived ones last.
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyListView } from '@/components/common/EmptyListView';
+import { PillButton } from '@/components/common/PillButton';
+import { QueryView } from '@/components/common/QueryView';
 import { TabScaffold } from '@/components/common/TabScaffold';
+import { useRoster } from '@/hooks/useRoster';
+
+import { PlayerList } from './PlayerList';
+import { PlayerNameDialog } from './PlayerNameDialog';
 
 export function PlayerListScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScaffold title={t('players.title')}>{null}</TabScaffold>;
+  const rosterQuery = useRoster();
+  // The name that the Add dialog starts with, or null while it is closed.
+  const [initialName, setInitialName] = useState<string | null>(null);
+  const openAddDialog = (): void => setInitialName('');
+
+  return (
+    <TabScaffold
+      title={t('players.title')}
+      actions={
+        Boolean(rosterQuery.data?.players.length) && (
+          <PillButton
+            isCompact
+            mode="tonal"
+            icon="plus"
+            label={t('players.add')}
+            accessibilityLabel={t('players.addPlayer')}
+            maxFontSizeMultiplier={1.2}
+            onPress={openAddDialog}
+          />
+        )
+      }
+    >
+      <QueryView query={rosterQuery}>
+        {(roster) => (
+          <>
+            {roster.players.length === 0 ? (
+              <EmptyListView
+                message={t('players.empty')}
+                action={{ label: t('players.addPlayer'), icon: 'plus', onPress: openAddDialog }}
+              />
+            ) : (
+              <PlayerList roster={roster} onAddPlayer={setInitialName} />
+            )}
+            {initialName !== null && (
+              <PlayerNameDialog
+                players={roster.players}
+                initialName={initialName}
+                onDismiss={() => setInitialName(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </TabScaffold>
+  );
 }
