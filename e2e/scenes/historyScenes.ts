@@ -70,13 +70,11 @@ export const historyScenes: Scene[] = [
   },
   {
     name: 'settings',
-    async run({ page, t, press, capture }) {
+    async run({ t, press, capture }) {
       const getPageLabel = (textKey: 'about' | 'privacy'): string =>
         `${t(`settings.${textKey}.title`)}, ${t(`settings.${textKey}.hint`)}`;
       await press(t('settings.title'));
-      await capture('top');
-      await scrollToTop(getControl(page, t('settings.location')));
-      await capture('bottom');
+      await capture('list');
       await press(getPageLabel('privacy'));
       await capture('privacy');
       await press(t('common.back'), getPageLabel('about'));

@@ -37,7 +37,7 @@ async function swipeCard(label) {
 }
 
 async function scrollList(offsetY) {
-  fireEvent.scroll(screen.getAllByLabelText(ANY_MATCH_CARD)[0], {
+  fireEvent.scroll(screen.getAllByRole('button', { name: ANY_MATCH_CARD, disabled: false })[0], {
     nativeEvent: {
       contentOffset: { x: 0, y: offsetY },
       contentSize: { width: 400, height: 10_000 },

@@ -54,7 +54,8 @@ describe('a finished match', () => {
     expect(screen.getByLabelText('Primos 2–1 Peña')).toBeOnTheScreen();
     expect(screen.getByLabelText('Winner: Primos, Ane, Luis')).toBeOnTheScreen();
     expect(screen.getByLabelText('Peña, Marta, Jon')).toBeOnTheScreen();
-    expect(screen.getByText('Winter · 30 points · first to 2 · 3 min')).toBeOnTheScreen();
+    expect(screen.getByText('Winter')).toBeOnTheScreen();
+    expect(screen.getByText('30 points · first to 2 · 3 min')).toBeOnTheScreen();
   });
 
   test('charts the first game, and then the chosen one', async () => {
@@ -206,7 +207,8 @@ describe('Share summary', () => {
       'Game 3: 0–0, Primos (órdago)',
       '',
       expect.stringMatching(/^Mus · \d January 2027$/),
-      'Winter · 30 points · first to 2 · 3 min',
+      'Winter',
+      '30 points · first to 2 · 3 min',
     ];
     expect(services.sharing.shareText.mock.lastCall[0].split('\n')).toEqual(expectedLines);
   });

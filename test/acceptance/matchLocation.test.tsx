@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getTileIndex } from '@/domain/mapTiles';
 
-import { FAKE_FIX } from '../fakeServices';
+import { createFakeLocationService, FAKE_FIX } from '../fakeServices';
 import { savePastMatch } from '../historyFixtures';
 import { advanceTime, pressControl, pressControls, renderApp } from '../renderApp';
 import { createTestStorage } from '../testStorage';
@@ -17,6 +17,23 @@ function queryTiles() {
 function finishLoading(tiles) {
   for (const tile of tiles) fireEvent(tile, 'load', { nativeEvent: {} });
 }
+
+test('acceptance check 9: with location denied, a match saves and shows "No location"', async () => {
+  const location = createFakeLocationService('deny');
+  const { connection } = await renderApp({ services: { location } });
+  await pressControls('New match', 'Start');
+  for (let game = 1; game <= 3; game += 1) await pressControls('ÓRDAGO', 'Team A won the órdago');
+
+  await pressControls('Done', /^Team A 3, Team B 0/);
+
+  expect(screen.getByLabelText('Share summary')).toBeOnTheScreen();
+  expect(screen.getByText('No location')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Show map')).not.toBeOnTheScreen();
+  expect(location.requestPermission).toHaveBeenCalledTimes(1);
+  expect(connection.selectRows('SELECT status, lat, lon FROM matches')).toEqual([
+    { status: 'finished', lat: null, lon: null },
+  ]);
+});
 
 describe('a match with a location', () => {
   let services;

@@ -17,9 +17,11 @@ interface MatchCardProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   match: Match;
+  /** Ignores presses, without dimming the card. */
+  isLocked?: boolean;
 }
 
-export function MatchCard({ match, ...accessibilityProps }: MatchCardProps): ReactElement {
+export function MatchCard({ match, ...targetProps }: MatchCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay, formatTime, formatDuration } = useFormatters();
@@ -43,13 +45,19 @@ export function MatchCard({ match, ...accessibilityProps }: MatchCardProps): Rea
       label={`${score}, ${outcome}. ${date}. ${details}`}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       style={styles.card}
-      {...accessibilityProps}
+      {...targetProps}
     >
       <View style={styles.row}>
         <AppText variant="titleSmall" style={styles.date}>
           {date}
         </AppText>
-        <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.details}>
+        <AppText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.details}
+        >
           {details}
         </AppText>
       </View>

@@ -8,7 +8,7 @@ export const settings = {
   languages: { system: 'System', en: 'English', es: 'Español' },
   atTheTable: 'At the table',
   haptics: 'Haptics',
-  hapticsHint: 'A light tap for stones, a strong one for a vaca',
+  hapticsHint: 'Vibrate when points are added',
   voice: 'Voice',
   voiceHint: 'Say the score aloud when it changes',
   newMatches: 'New matches',

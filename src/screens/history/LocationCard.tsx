@@ -34,7 +34,13 @@ function MapControls({ location }: MapControlsProps): ReactElement {
 
   return (
     <>
-      {isShown && <MapSnippet point={location} onFailure={setMapState} />}
+      {isShown ? (
+        <MapSnippet point={location} onFailure={setMapState} />
+      ) : (
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t('history.map.notice')}
+        </AppText>
+      )}
       {!isShown && mapState !== 'hidden' && <FieldError message={t(`history.map.${mapState}`)} />}
       <View style={styles.buttons}>
         <PillButton
@@ -52,11 +58,6 @@ function MapControls({ location }: MapControlsProps): ReactElement {
           style={styles.button}
         />
       </View>
-      {!isShown && (
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {t('history.map.notice')}
-        </AppText>
-      )}
     </>
   );
 }

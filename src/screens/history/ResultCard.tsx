@@ -26,22 +26,21 @@ function TeamColumn({ match, team }: TeamColumnProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { name, players } = getTeamSummary(match, team);
-  const playerNames = players.map((player) => player.name);
   const isWinner = match.winner === team;
   const title = isWinner ? t('history.summary.winner', { team: name }) : name;
   return (
     <View
       accessible
       role="group"
-      aria-label={[title, ...playerNames].join(', ')}
+      aria-label={[title, ...players.map((player) => player.name)].join(', ')}
       style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
     >
       <TeamScoreChip name={name} isWinner={isWinner} />
-      {playerNames.length > 0 && (
-        <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
-          {playerNames.join(' · ')}
+      {players.map((player) => (
+        <AppText key={player.id} variant="bodySmall" color="onSurfaceVariant" align="center">
+          {player.name}
         </AppText>
-      )}
+      ))}
     </View>
   );
 }
@@ -54,7 +53,7 @@ export function ResultCard({ match }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const formatters = useFormatters();
-  const abandonment = describeAbandonment(match, t);
+  const headlines = [describeAbandonment(match, t), match.leagueName].filter(Boolean);
   return (
     <SurfaceCard style={styles.card}>
       <View accessible role="group" aria-label={describeResult(match)} style={styles.score}>
@@ -70,11 +69,11 @@ export function ResultCard({ match }: ResultCardProps): ReactElement {
         ))}
       </View>
       <View style={[styles.conditions, { borderColor: colors.outlineVariant }]}>
-        {abandonment && (
-          <AppText variant="labelMedium" align="center">
-            {abandonment}
+        {headlines.map((headline) => (
+          <AppText key={headline} variant="labelMedium" align="center">
+            {headline}
           </AppText>
-        )}
+        ))}
         <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
           {describeConditions(match, t, formatters)}
         </AppText>

@@ -64,6 +64,7 @@ export function SwipeableMatchCard({ match, onDelete }: SwipeableMatchCardProps)
     >
       <MatchCard
         match={match}
+        isLocked={isOpen}
         accessibilityActions={[{ name: 'delete', label: t('history.deletion.action') }]}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete(match)

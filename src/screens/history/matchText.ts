@@ -11,11 +11,10 @@ export function describeResult(match: Match): string {
   return `${match.teamAName} ${formatScore(match.vacasA, match.vacasB)} ${match.teamBName}`;
 }
 
-/** "Winter league · 40 points · first to 3 · 52 min". A recorded result has no points or duration. */
+/** "40 points · first to 3 · 52 min". A recorded result has no points or duration. */
 export function describeConditions(match: Match, t: TFunction, formatters: Formatters): string {
   const isLive = match.source === 'live';
   return [
-    match.leagueName,
     isLive && t('history.detail.points', { points: match.pointsPerGame }),
     t('history.detail.goal', { count: match.vacasToWin }),
     isLive && formatters.formatDuration(match.activeMs),
@@ -61,6 +60,7 @@ export function createShareSummary(
     getGameResults(actions, match.pointsPerGame).map((result) => describeGame(match, result, t)),
     [
       `Mus · ${formatters.formatFullDate(match.startedAt)}`,
+      match.leagueName,
       describeConditions(match, t, formatters),
     ],
   ];
