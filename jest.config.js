@@ -1,4 +1,5 @@
 // Runs every test on the iOS preset, and the tests that render (*.test.tsx) on Android's too.
+// A *.android.test.tsx file runs on Android's alone.
 const TRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -15,6 +16,7 @@ function createProject(platform, testFilePattern) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/{src,test,dev}/**/${testFilePattern}`],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
     moduleNameMapper: {
@@ -29,6 +31,7 @@ function createProject(platform, testFilePattern) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first rendered test of a run also compiles React Native.
+  testTimeout: 300_000,
   projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
 };

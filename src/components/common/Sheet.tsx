@@ -2,7 +2,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,8 +22,8 @@ interface SheetProps {
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const LIST_SNAP_POINTS = ['92%'];
-/** Outlasts the closing animation, so that the second tap of a double tap hits the backdrop. */
-const UNMOUNT_DELAY_MS = 300;
+/** Touches are swallowed this long after opening or closing, when a new key is under the finger. */
+const DOUBLE_TAP_GUARD_MS = 300;
 
 function SheetSurface({
   isOpen,
@@ -40,8 +40,15 @@ function SheetSurface({
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
+  const [isOpening, setIsOpening] = useState(true);
+
   useEffect(() => {
-    if (!isOpen) sheetRef.current?.close();
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+    else sheetRef.current?.close();
   }, [isOpen]);
 
   return (
@@ -87,7 +94,7 @@ function SheetSurface({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
-      {!isOpen && <View style={StyleSheet.absoluteFill} />}
+      {(isOpening || !isOpen) && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -109,7 +116,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (isOpen || !isMounted) return;
-    const timer = setTimeout(() => setIsMounted(false), UNMOUNT_DELAY_MS);
+    const timer = setTimeout(() => setIsMounted(false), DOUBLE_TAP_GUARD_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 

@@ -73,7 +73,7 @@ export function MatchResult({ matchState, winner }: MatchResultProps): ReactElem
           <AppText variant="displayLarge" color="teamA">
             {match.vacasA}
           </AppText>
-          –
+          {'\u2009–\u2009'}
           <AppText variant="displayLarge" color="teamB">
             {match.vacasB}
           </AppText>

@@ -31,7 +31,7 @@ export const BoardHeader = memo(function BoardHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !!children && styles.headerWithButtons]}>
       <IconAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.titles}>
         <AppText variant="titleLarge" role="heading" maxFontSizeMultiplier={1.15}>
@@ -82,6 +82,7 @@ export const BoardHeader = memo(function BoardHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 54, paddingHorizontal: 2 },
+  headerWithButtons: { minHeight: 60 },
   titles: {
     flex: 1,
     flexDirection: 'row',

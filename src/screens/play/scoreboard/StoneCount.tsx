@@ -8,7 +8,7 @@ import { Pulse } from '../Pulse';
 
 /** Figtree ExtraBold, in em: the width of two digits, and their height with some margin. */
 const TWO_DIGIT_WIDTH = 1.34;
-const DIGIT_HEIGHT = 0.8;
+const DIGIT_HEIGHT = 0.86;
 const LINE_HEIGHT = 1.2;
 
 function getFontSize({ width, height }: LayoutRectangle): number {
@@ -17,16 +17,17 @@ function getFontSize({ width, height }: LayoutRectangle): number {
 
 interface StoneCountProps {
   stones: number;
+  maxWidth: number;
 }
 
-export function StoneCount({ stones }: StoneCountProps): ReactElement {
+export function StoneCount({ stones, maxWidth }: StoneCountProps): ReactElement {
   const { colors } = useAppTheme();
   const [fontSize, setFontSize] = useState(64);
   const lineHeight = Math.round(fontSize * LINE_HEIGHT);
   return (
     <View
       onLayout={({ nativeEvent }) => setFontSize((size) => getFontSize(nativeEvent.layout) || size)}
-      style={styles.area}
+      style={[styles.area, { maxHeight: (maxWidth / TWO_DIGIT_WIDTH) * DIGIT_HEIGHT }]}
     >
       {/* The line is taller than its digits, so it is centred on the area and may overflow it. */}
       <Pulse value={stones} style={[styles.line, { marginTop: -lineHeight / 2 }]}>

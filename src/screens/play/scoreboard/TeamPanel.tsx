@@ -38,7 +38,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
   const summary = getTeamSummary(match, team);
   const lastChange = findLastStoneChange(actions, match.currentGame);
   const hasAdentro = isAdentro(summary.stones, match.pointsPerGame);
-  const innerWidth = size.width - 2 * PANEL_PADDING;
+  const innerWidth = Math.max(0, size.width - 2 * PANEL_PADDING);
   const isWide = size.width > size.height && size.width > 220;
 
   const vacaDots = <VacaDots vacas={summary.vacas} vacasToWin={match.vacasToWin} />;
@@ -58,31 +58,33 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
         accessibilityHint={hasAdentro ? t('play.board.adentro') : undefined}
         style={styles.score}
       >
-        <StoneCount stones={summary.stones} />
-        <View style={styles.status}>
-          {isWide && vacaDots}
-          {lastChange?.team === team && (
-            <AppText
-              variant="labelMedium"
-              color={`team${team}`}
-              numberOfLines={1}
-              maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
-              style={styles.lastChange}
-            >
-              {`${formatSigned(lastChange.delta)} ${getLanceName(lastChange, t)}`.trim()}
-            </AppText>
-          )}
-          {hasAdentro && (
-            <View style={[styles.adentro, { backgroundColor: colors[`team${team}`] }]}>
+        <View style={styles.stones}>
+          <StoneCount stones={summary.stones} maxWidth={innerWidth} />
+          <View style={styles.status}>
+            {isWide && vacaDots}
+            {lastChange?.team === team && (
               <AppText
-                variant="labelSmall"
-                color={`onTeam${team}`}
+                variant="labelMedium"
+                color={`team${team}`}
+                numberOfLines={1}
                 maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+                style={styles.lastChange}
               >
-                {t('play.board.adentro')}
+                {`${formatSigned(lastChange.delta)} ${getLanceName(lastChange, t)}`.trim()}
               </AppText>
-            </View>
-          )}
+            )}
+            {hasAdentro && (
+              <View style={[styles.adentro, { backgroundColor: colors[`team${team}`] }]}>
+                <AppText
+                  variant="labelSmall"
+                  color={`onTeam${team}`}
+                  maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+                >
+                  {t('play.board.adentro')}
+                </AppText>
+              </View>
+            )}
+          </View>
         </View>
         <Amarracos
           team={team}
@@ -100,6 +102,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: 0, padding: PANEL_PADDING, paddingBottom: spacing.lg },
   score: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  stones: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22, maxWidth: '100%' },
   lastChange: { flexShrink: 1 },
   adentro: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radius.pill },

@@ -45,7 +45,7 @@ export function CountSheet({ matchState, onClose }: BoardSheetProps): ReactEleme
     if (hasEnded) onClose();
   }, [hasEnded, onClose]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibilityWithOptions?.(question, { queue: true });
+    AccessibilityInfo.announceForAccessibility(question);
   }, [question]);
 
   return (

@@ -30,7 +30,6 @@ export function OrdagoSheet({ matchState: { match }, onClose }: BoardSheetProps)
           },
         }))}
       />
-      {/* Cancel lies where the ÓRDAGO button was, so that a double tap awards nothing. */}
       <PillButton mode="text" label={t('common.cancel')} onPress={onClose} />
     </>
   );
