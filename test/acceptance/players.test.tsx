@@ -106,7 +106,7 @@ test('a profile shows totals, form, best partner, toughest rival and matches', a
     'Win %: 50',
     'Recent form, oldest first: Won, Lost',
     'Best partner: Luis. Won 1 of 1 together',
-    'Toughest rival: Luis. Lost 1 of 1 against them',
+    'Toughest rival: Luis. Lost 1 of 1 as rivals',
     /^Ane & Luis 3, Jon & Marta 1/,
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export const leagues = {
     editTitle: 'Edit league',
     name: 'League name',
     duplicate: 'There is already a league with this name',
-    checkName: 'Check the league’s name, at the top.',
+    checkName: 'Check the league’s name',
     selectedCount_one: '{{count}} selected',
     selectedCount_other: '{{count}} selected',
     search: 'Search or type a new name',
@@ -104,12 +104,11 @@ export const leagues = {
     date: 'Date',
     save: 'Save result',
     saved: 'Result saved',
-    lineupIncomplete: 'Choose two players for each team',
+    checkFields: 'Check the players and the score',
     scoreError: {
       missing: 'Choose the vacas of both teams',
       draw: 'A match cannot end in a draw',
       impossible: 'The winners must have {{vacas}}. Correct the score or the vacas to win.',
     },
-    unavailable: 'This result can no longer be recorded.',
   },
 };

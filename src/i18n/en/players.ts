@@ -40,7 +40,7 @@ export const players = {
     bestPartner: 'Best partner',
     toughestRival: 'Toughest rival',
     partnerRecord: 'Won {{won}} of {{played}} together',
-    rivalRecord: 'Lost {{lost}} of {{played}} against them',
+    rivalRecord: 'Lost {{lost}} of {{played}} as rivals',
     empty: 'No matches yet.',
     emptyDetail: 'Pick this player in a match, and their results will appear here.',
     emptyInLeague: 'No matches in this league yet.',

@@ -26,7 +26,7 @@ export const leagues: typeof english = {
     editTitle: 'Editar la liga',
     name: 'Nombre de la liga',
     duplicate: 'Ya hay una liga con ese nombre',
-    checkName: 'Revisa el nombre de la liga, arriba del todo.',
+    checkName: 'Revisa el nombre de la liga',
     selectedCount_one: '{{count}} elegido',
     selectedCount_other: '{{count}} elegidos',
     search: 'Busca o escribe un nombre',
@@ -94,7 +94,7 @@ export const leagues: typeof english = {
     double: 'Ida y vuelta',
     roundCount_one: '{{count}} jornada',
     roundCount_other: '{{count}} jornadas',
-    byeNote: 'descansa una pareja por jornada',
+    byeNote: 'con descanso',
     tooFew: 'Haz al menos dos parejas.',
     tooMany: 'En el calendario caben {{maxCount}} parejas.',
     generate: 'Generar el calendario',
@@ -107,13 +107,12 @@ export const leagues: typeof english = {
     date: 'Fecha',
     save: 'Guardar el resultado',
     saved: 'Resultado guardado',
-    lineupIncomplete: 'Elige a los dos jugadores de cada pareja',
+    checkFields: 'Revisa los jugadores y el tanteo',
     scoreError: {
       missing: 'Marca las vacas de las dos parejas',
       draw: 'Una partida no puede acabar en empate',
       impossible:
         'Quien gana tiene que llegar a {{vacas}}. Corrige el tanteo o las vacas para ganar.',
     },
-    unavailable: 'Este resultado ya no se puede anotar.',
   },
 };

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ScreenFooter } from '@/components/common/DetailScaffold';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
-import { FieldError } from '@/components/common/FieldError';
 import { NameField } from '@/components/common/NameField';
 import { PillButton } from '@/components/common/PillButton';
 import { countOpenFixtures, type Fixture } from '@/domain/fixture';
@@ -13,6 +12,7 @@ import type { PlayerChoice, Roster } from '@/domain/matchSetup';
 import { MAX_LEAGUE_NAME_LENGTH } from '@/domain/names';
 import { findUniqueNameError } from '@/domain/uniqueName';
 import { useSubmit } from '@/hooks/useSubmit';
+import { showToast } from '@/stores/toastStore';
 
 import { MemberChecklist } from './MemberChecklist';
 
@@ -57,9 +57,10 @@ export function LeagueForm(props: LeagueFormProps): ReactElement {
 
   function requestSave(): void {
     setIsSubmitted(true);
-    if (nameError) return;
     const openFixtureCount = countOpenFixtures(fixtures, removedIds);
-    if (openFixtureCount > 0) setHeldFixtureCount(openFixtureCount);
+    // The field's own error may have scrolled out of sight.
+    if (nameError) showToast(t('leagues.form.checkName'), 'error');
+    else if (openFixtureCount > 0) setHeldFixtureCount(openFixtureCount);
     else void saveLeague();
   }
 
@@ -82,8 +83,6 @@ export function LeagueForm(props: LeagueFormProps): ReactElement {
         }
       />
       <ScreenFooter>
-        {/* The name field may have scrolled out of sight. */}
-        <FieldError message={isSubmitted && nameError ? t('leagues.form.checkName') : null} />
         <PillButton
           label={league ? t('common.save') : t('leagues.form.create')}
           onPress={requestSave}

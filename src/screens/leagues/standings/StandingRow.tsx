@@ -16,10 +16,16 @@ import { RANK_SIZE, StandingsColumns } from './StandingsColumns';
 interface StandingRowProps {
   standing: Standing;
   kind: StandingsKind;
+  isStacked: boolean;
   onPress?: () => void;
 }
 
-export function StandingRow({ standing, kind, onPress }: StandingRowProps): ReactElement {
+export function StandingRow({
+  standing,
+  kind,
+  isStacked,
+  onPress,
+}: StandingRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { played, won, lost, winPct, hasFormerMember } = standing;
@@ -35,7 +41,11 @@ export function StandingRow({ standing, kind, onPress }: StandingRowProps): Reac
     </AppText>
   );
   const columns = (
-    <StandingsColumns rank={rank} getCellText={(name) => String(figures[name])}>
+    <StandingsColumns
+      isStacked={isStacked}
+      rank={rank}
+      getCellText={(name) => String(figures[name])}
+    >
       {standing.players.map(({ id, name }) => (
         <AppText
           key={id}

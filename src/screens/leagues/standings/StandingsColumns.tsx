@@ -1,4 +1,4 @@
-// The column layout shared by the header and the rows. At large text the figures take a second line.
+// The column layout shared by the header and the rows.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,13 +14,14 @@ const COLUMNS = [
   { name: 'winPct', width: 46 },
 ] as const;
 
-const STACKED_FONT_SCALE = 1.15;
 const MAX_FIGURE_FONT_SCALE = 1.6;
 
 export const RANK_SIZE = 26;
 
 interface StandingsColumnsProps {
   isHeader?: boolean;
+  /** Gives the names the whole width, with the figures on a line below. */
+  isStacked: boolean;
   rank?: ReactNode;
   getCellText: (columnName: (typeof COLUMNS)[number]['name']) => string;
   /** The content of the name column. */
@@ -29,14 +30,14 @@ interface StandingsColumnsProps {
 
 export function StandingsColumns({
   isHeader = false,
+  isStacked,
   rank,
   getCellText,
   children,
 }: StandingsColumnsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > STACKED_FONT_SCALE;
   return (
-    <View style={!isStacked && styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <View style={[styles.row, styles.entrant, !isStacked && styles.fill]}>
         <View style={styles.rank}>{rank}</View>
         <View style={styles.fill}>{children}</View>
@@ -52,7 +53,7 @@ export function StandingsColumns({
               align="right"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
-              style={[tabularFigures, isStacked ? { flex: width } : { width: width * fontScale }]}
+              style={[styles.cell, isStacked ? { flex: width } : { width: width * fontScale }]}
             >
               {getCellText(name)}
             </AppText>
@@ -65,6 +66,8 @@ export function StandingsColumns({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  stack: { gap: spacing.xs },
+  cell: { ...tabularFigures, lineHeight: 20 },
   entrant: { gap: spacing.sm },
   rank: { alignItems: 'center', minWidth: RANK_SIZE },
   fill: { flex: 1 },

@@ -2,17 +2,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconBadge } from '@/components/common/Badges';
 import { EmptyListView } from '@/components/common/EmptyListView';
 import { ListBody } from '@/components/common/ListBody';
 import type { Standing, StandingsKind } from '@/domain/standings';
-import { radius, spacing, useAppTheme } from '@/theme';
+import { countCharacters } from '@/domain/text';
+import { MAX_CONTENT_WIDTH, radius, spacing, useAppTheme } from '@/theme';
 
 import { StandingRow } from './StandingRow';
 import { StandingsColumns } from './StandingsColumns';
+
+const STACKED_FONT_SCALE = 1.15;
+/** On a phone, a longer name takes three lines beside the figures. */
+const MAX_INLINE_NAME_LENGTH = 20;
 
 interface StandingsTableProps {
   leagueId: string;
@@ -24,6 +29,11 @@ export function StandingsTable({ leagueId, kind, standings }: StandingsTableProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useAppTheme();
+  const { fontScale, width } = useWindowDimensions();
+  const hasLongName = standings.some(({ players }) =>
+    players.some(({ name }) => countCharacters(name) > MAX_INLINE_NAME_LENGTH),
+  );
+  const isStacked = fontScale > STACKED_FONT_SCALE || (hasLongName && width < MAX_CONTENT_WIDTH);
   const cardStyle = [
     styles.card,
     { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
@@ -48,7 +58,11 @@ export function StandingsTable({ leagueId, kind, standings }: StandingsTableProp
       keyExtractor={({ players }) => players.map(({ id }) => id).join()}
       ListHeaderComponent={
         <View aria-hidden style={[cardStyle, styles.header]}>
-          <StandingsColumns isHeader getCellText={(name) => t(`leagues.standings.columns.${name}`)}>
+          <StandingsColumns
+            isHeader
+            isStacked={isStacked}
+            getCellText={(name) => t(`leagues.standings.columns.${name}`)}
+          >
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {t(`leagues.standings.entrant.${kind}`)}
             </AppText>
@@ -60,6 +74,7 @@ export function StandingsTable({ leagueId, kind, standings }: StandingsTableProp
           <StandingRow
             standing={standing}
             kind={kind}
+            isStacked={isStacked}
             onPress={kind === 'players' ? () => openProfile(standing) : undefined}
           />
         </View>
