@@ -23,7 +23,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
