@@ -4,21 +4,13 @@ import { randomUUID } from 'node:crypto';
 import type { Command } from '@/domain/command';
 import { INITIAL_SCORE, type Match } from '@/domain/match';
 import type { MatchSetup } from '@/domain/matchSetup';
-import { getNameKey } from '@/domain/text';
-import { insertRow } from '@/services/storage/database';
 import { insertMatch } from '@/services/storage/matchRows';
 
 import { createOrdagos, createSetup, playMatch, type TestStorage } from './testStorage';
 
 /** Returns the id of a new league without members. */
-export async function insertLeague(
-  { connection, context }: TestStorage,
-  name: string,
-): Promise<string> {
-  const id = randomUUID();
-  const createdAt = context.getTimestamp();
-  await insertRow(connection, 'leagues', { id, name, nameKey: getNameKey(name), createdAt });
-  return id;
+export function insertLeague({ repositories }: TestStorage, name: string): Promise<string> {
+  return repositories.leagues.createLeague({ name, members: [] });
 }
 
 /** By default Primos beat Peña 3–1. A match that `commands` leave unfinished is abandoned. */

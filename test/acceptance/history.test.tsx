@@ -162,11 +162,9 @@ describe('the league filter', () => {
   });
 
   test('returns to All once the chosen league is deleted', async () => {
-    await pressControls('Winter', 'Settings');
-    storage.connection.sqlite.exec("DELETE FROM leagues WHERE name = 'Winter'");
+    await pressControls('Winter', 'Leagues', /^Winter, 0 players/);
 
-    // Any write through the app marks its queries stale, as deleting a league does.
-    await pressControls('Voice', 'Back');
+    await pressControls('More options', 'Delete league', 'Delete', 'History');
 
     expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
     expect(listCardLabels()).toHaveLength(2);

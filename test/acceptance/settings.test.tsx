@@ -170,6 +170,14 @@ describe('the location permission', () => {
   });
 });
 
+test('the Backup row opens Backup', async () => {
+  await openSettings();
+
+  await pressControls(/^Backup/);
+
+  expect(screen.getByLabelText('Export a backup')).toBeOnTheScreen();
+});
+
 test('About gives the version and the credits', async () => {
   await openSettings();
 

@@ -1,12 +1,12 @@
 // The matches that are over, newest first, grouped by month and paged from SQL.
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { ListBody } from '@/components/common/ListBody';
 import { PillButton } from '@/components/common/PillButton';
 import { LoadingView, QueryView } from '@/components/common/QueryView';
 import { SectionHeading } from '@/components/common/SectionHeading';
@@ -102,13 +102,12 @@ export function MatchList({
         matches.length === 0 ? (
           emptyView
         ) : (
-          <FlashList
+          <ListBody
             data={matches}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => renderRow(matches, item, index)}
             onEndReached={() => query.hasNextPage && loadNextPage()}
             onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={header}
             ListFooterComponent={
               query.hasNextPage ? (
@@ -118,7 +117,6 @@ export function MatchList({
                 />
               ) : null
             }
-            contentContainerStyle={styles.content}
           />
         )
       }
@@ -127,7 +125,6 @@ export function MatchList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   failure: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   row: { gap: spacing.sm, paddingBottom: spacing.md },
 });

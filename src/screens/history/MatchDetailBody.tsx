@@ -1,11 +1,10 @@
 // The cards and notes of a saved match, as the header of its virtualised action log.
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { ListBody } from '@/components/common/ListBody';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { ActionLogRow } from '@/components/match/ActionLogRow';
 import { NotesField } from '@/components/match/NotesField';
@@ -20,14 +19,6 @@ import { LanceTotalsCard } from './LanceTotalsCard';
 import { LocationCard } from './LocationCard';
 import { RecordedResultCard } from './RecordedResultCard';
 import { ResultCard } from './ResultCard';
-
-/** Leaves room under the notes for their counter. */
-const KEYBOARD_CLEARANCE = 64;
-
-/** Its identity must be stable: FlashList remounts its content, and the notes, when it changes. */
-function renderScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
-}
 
 interface MatchNotesProps {
   match: Match;
@@ -70,21 +61,16 @@ export function MatchDetailBody({ match, actions }: MatchDetailBodyProps): React
   );
 
   return (
-    <FlashList
+    <ListBody
       data={rows}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       renderItem={({ item }) => <ActionLogRow row={item} match={match} />}
-      renderScrollComponent={renderScrollView}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   header: { gap: spacing.md },
 });
