@@ -55,7 +55,7 @@ describe('a finished match', () => {
     expect(screen.getByLabelText('Winner: Primos, Ane, Luis')).toBeOnTheScreen();
     expect(screen.getByLabelText('Peña, Marta, Jon')).toBeOnTheScreen();
     expect(screen.getByText('Winter')).toBeOnTheScreen();
-    expect(screen.getByText('30 points · first to 2 · 3 min')).toBeOnTheScreen();
+    expect(screen.getByText('30 points · First to 2 · 3 min')).toBeOnTheScreen();
   });
 
   test('charts the first game, and then the chosen one', async () => {
@@ -208,7 +208,7 @@ describe('Share summary', () => {
       '',
       expect.stringMatching(/^Mus · \d January 2027$/),
       'Winter',
-      '30 points · first to 2 · 3 min',
+      '30 points · First to 2 · 3 min',
     ];
     expect(services.sharing.shareText.mock.lastCall[0].split('\n')).toEqual(expectedLines);
   });

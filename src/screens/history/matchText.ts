@@ -11,7 +11,7 @@ export function describeResult(match: Match): string {
   return `${match.teamAName} ${formatScore(match.vacasA, match.vacasB)} ${match.teamBName}`;
 }
 
-/** "40 points · first to 3 · 52 min". A recorded result has no points or duration. */
+/** "40 points · First to 3 · 52 min". A recorded result has no points or duration. */
 export function describeConditions(match: Match, t: TFunction, formatters: Formatters): string {
   const isLive = match.source === 'live';
   return [
