@@ -129,7 +129,7 @@ export const play: typeof english = {
     pass: 'Mano: {{name}}. Pasarla',
   },
   end: {
-    title: 'Gana {{team}}',
+    title: 'Victoria de {{team}}',
     gameResult: 'Juego {{game}}: {{result}}, gana {{team}}',
     rematch: 'Revancha',
     undo: 'Deshacer la última jugada',

@@ -14,12 +14,13 @@ import { MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/theme';
 import { useDispatch } from '../useDispatch';
 import { BOARD_FONT_SCALE_LIMIT } from './boardLayout';
 
-const LONG_NAME_LENGTH = 12;
 const NAME_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: BOARD_FONT_SCALE_LIMIT };
 
 interface PanelHeadingProps {
   team: Team;
   name: string;
+  /** Reserves two smaller lines for the name. It is the same on both panels, so they line up. */
+  wrapsName: boolean;
   players: MatchPlayer[];
   manoSeat: number | null;
 }
@@ -27,6 +28,7 @@ interface PanelHeadingProps {
 export const PanelHeading = memo(function PanelHeading({
   team,
   name,
+  wrapsName,
   players,
   manoSeat,
 }: PanelHeadingProps): ReactElement {
@@ -42,7 +44,9 @@ export const PanelHeading = memo(function PanelHeading({
       <TeamLabel
         team={team}
         text={name}
-        variant={name.length > LONG_NAME_LENGTH ? 'labelMedium' : 'titleMedium'}
+        variant={wrapsName ? 'titleSmall' : 'titleMedium'}
+        numberOfLines={wrapsName ? 2 : 1}
+        style={wrapsName && styles.twoLines}
       />
       <View style={styles.players}>
         {isMano && (
@@ -86,7 +90,14 @@ export const PanelHeading = memo(function PanelHeading({
 });
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  heading: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+  },
+  twoLines: { minHeight: 40 },
   players: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,6 +24,7 @@ import { StoneCount } from './StoneCount';
 const PANEL_PADDING = 12;
 /** A lower panel gives its height to the numeral, and has one row of amarracos. */
 const TWO_ROW_MIN_HEIGHT = 290;
+const ONE_LINE_NAME_LENGTH = 12;
 
 interface TeamPanelProps {
   team: Team;
@@ -39,6 +40,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
   const lastChange = findLastStoneChange(actions, match.currentGame);
   const hasAdentro = isAdentro(summary.stones, match.pointsPerGame);
   const innerWidth = Math.max(0, size.width - 2 * PANEL_PADDING);
+  const longestNameLength = Math.max(match.teamAName.length, match.teamBName.length);
   const isWide = size.width > size.height && size.width > 220;
 
   const vacaDots = <VacaDots vacas={summary.vacas} vacasToWin={match.vacasToWin} />;
@@ -48,6 +50,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
       <PanelHeading
         team={team}
         name={summary.name}
+        wrapsName={!isWide && longestNameLength > ONE_LINE_NAME_LENGTH}
         players={summary.players}
         manoSeat={hand.manoSeat}
       />

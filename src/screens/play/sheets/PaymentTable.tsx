@@ -61,6 +61,7 @@ export function PaymentTable({
             <TeamLabel
               team={team}
               variant="titleSmall"
+              numberOfLines={2}
               text={match[`team${team}Name`]}
               style={[styles.teamName, team === 'B' && styles.reversed]}
             />
