@@ -16,7 +16,7 @@ test('a new league gets standings from a live match, with no request beyond the 
 
   await pressControls(page, 'New league match', 'Add player to Team A', ...playerNames, 'Start');
   for (const winner of ['Team A', 'Team B', 'Team A', 'Team A']) {
-    await pressControls(page, 'Órdago', winner);
+    await pressControls(page, 'ÓRDAGO', `${winner} won the órdago`);
   }
   await pressControls(page, 'Done');
   await getControl(page, /won by Team A/).waitFor();

@@ -73,7 +73,24 @@ export const leagueScenes: Scene[] = [
       await capture('archived-name');
     },
   },
-  { name: 'league-season', sample: 'club', run: runSeason },
+  {
+    name: 'league-season',
+    sample: 'club',
+    async run(context) {
+      const { page, t, press, capture } = context;
+      await runSeason(context);
+      await press(matchPrefix(`${t('leagues.fixtures.play')}: `), t('play.setup.start'));
+      await getControl(page, t('play.board.ordago')).waitFor();
+      await press(t('common.back'), t('common.moreOptions'), t('leagues.edit'));
+      // The draw is random, and six removals leave no fixture with four members.
+      await press('Ane', 'Iker', 'Jon', 'José', 'Marta', 'Nerea', t('common.save'));
+      await capture('remove-members');
+      await press(t('leagues.form.remove'));
+      await capture('on-hold');
+      await press(t('leagues.views.players'));
+      await capture('former-members');
+    },
+  },
   {
     name: 'league-long-names',
     sample: 'longNames',
@@ -84,7 +101,9 @@ export const leagueScenes: Scene[] = [
       await capture('profile');
       await press(t('common.back'), t('leagues.result.title'));
       await press(t('play.lineup.addPlayerTo', { team: t('match.team.A') }));
-      await press(/^\p{L}+ Goikoetxea/u, t('common.done'), t('leagues.result.save'));
+      await press(/^\p{L}+ Goikoetxea/u, t('common.done'));
+      await getControl(page, t('match.vacasToWin')).selectOption({ label: '9' });
+      await press(t('leagues.result.save'));
       await capture('result-incomplete');
       await press(t('common.back'), t('common.discard'), t('common.back'));
       await page.evaluate(() => (globalThis.databaseFault = 'read'));

@@ -1,7 +1,7 @@
 // The four players of a league match, and the team names made from theirs.
 import type { Match, MatchPlayer, TeamNames } from './match';
 import { MAX_TEAM_NAME_LENGTH } from './names';
-import { countCharacters, getNameKey } from './text';
+import { compareNames, countCharacters, getNameKey } from './text';
 
 export type Lineup = Pick<Match, 'teamAPlayers' | 'teamBPlayers'>;
 
@@ -10,6 +10,10 @@ const MAX_SHORT_NAME_LENGTH = Math.floor((MAX_TEAM_NAME_LENGTH - NAME_SEPARATOR.
 
 export function listLineupPlayers({ teamAPlayers, teamBPlayers }: Lineup): MatchPlayer[] {
   return [...teamAPlayers, ...teamBPlayers];
+}
+
+export function sortPlayersByName(players: MatchPlayer[]): MatchPlayer[] {
+  return [...players].sort((a, b) => compareNames(a.name, b.name));
 }
 
 /** "Ane & Luis" */

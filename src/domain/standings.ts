@@ -1,4 +1,5 @@
 // League standings of players and pairs, and their order.
+import { sortPlayersByName } from './lineup';
 import type { MatchPlayer } from './match';
 import { compareNames } from './text';
 
@@ -46,10 +47,7 @@ function compareEntries(first: StandingEntry, second: StandingEntry): number {
 /** Sorts by wins, then vaca difference, then name. The players of a pair are sorted by name. */
 export function rankStandings(entries: StandingEntry[]): Standing[] {
   const sortedEntries = entries
-    .map((entry) => ({
-      ...entry,
-      players: [...entry.players].sort((a, b) => compareNames(a.name, b.name)),
-    }))
+    .map((entry) => ({ ...entry, players: sortPlayersByName(entry.players) }))
     .sort(compareEntries);
 
   const standings: Standing[] = [];

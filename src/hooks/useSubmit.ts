@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useSave, type Save } from './useSave';
 
-/** Like `useSave`, but resolves to false without writing while a write is pending or after one succeeded. */
+/** Like `useSave`, but skips the write, with false, while one is pending or once one succeeded. */
 export function useSubmit(): Save {
   const save = useSave();
   const isLockedRef = useRef(false);

@@ -137,6 +137,17 @@ test("a row opens that player's matches in the league only", async () => {
   expect(screen.queryByLabelText(/^Ane & Luis 3, Jon & Marta 2/)).toBeNull();
 });
 
+test('New league match offers only the members', async () => {
+  const league = await createTestLeague();
+  await league.repositories.players.addPlayer('Zoe');
+
+  await openLeague(league, 'New league match', 'Add player to Team A');
+
+  expect([...FOUR_NAMES, 'Zoe'].filter((name) => screen.queryByLabelText(name))).toEqual(
+    FOUR_NAMES,
+  );
+});
+
 test('Pairs has a row for each partnership', async () => {
   const league = await createTestLeague();
   await league.recordResult(FOUR_NAMES, 3, 1);

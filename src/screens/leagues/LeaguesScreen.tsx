@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/common/Badges';
 import { EmptyListView } from '@/components/common/EmptyListView';
+import { HeaderAddButton } from '@/components/common/HeaderAddButton';
 import { CardSeparator, ListBody } from '@/components/common/ListBody';
 import { NavigationCard } from '@/components/common/NavigationCard';
-import { PillButton } from '@/components/common/PillButton';
 import { QueryView } from '@/components/common/QueryView';
 import { TabScaffold } from '@/components/common/TabScaffold';
 import { useRepositoryQuery } from '@/hooks/useRepositoryQuery';
@@ -25,13 +25,9 @@ export function LeaguesScreen(): ReactElement {
       title={t('leagues.title')}
       actions={
         Boolean(query.data?.length) && (
-          <PillButton
-            isCompact
-            mode="tonal"
-            icon="plus"
+          <HeaderAddButton
             label={t('leagues.new')}
             accessibilityLabel={t('leagues.newLeague')}
-            maxFontSizeMultiplier={1.2}
             onPress={openLeagueForm}
           />
         )

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyListView } from '@/components/common/EmptyListView';
-import { PillButton } from '@/components/common/PillButton';
+import { HeaderAddButton } from '@/components/common/HeaderAddButton';
 import { QueryView } from '@/components/common/QueryView';
 import { TabScaffold } from '@/components/common/TabScaffold';
 import { useRoster } from '@/hooks/useRoster';
@@ -23,13 +23,9 @@ export function PlayerListScreen(): ReactElement {
       title={t('players.title')}
       actions={
         Boolean(rosterQuery.data?.players.length) && (
-          <PillButton
-            isCompact
-            mode="tonal"
-            icon="plus"
+          <HeaderAddButton
             label={t('players.add')}
             accessibilityLabel={t('players.addPlayer')}
-            maxFontSizeMultiplier={1.2}
             onPress={openAddDialog}
           />
         )

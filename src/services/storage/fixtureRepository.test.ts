@@ -31,6 +31,14 @@ test('three pairs get three rounds of one fixture and one bye', async () => {
   ]);
 });
 
+test("a pair's players are in Spanish alphabetical order", async () => {
+  const league = await createTestLeague(['Zoe', 'Álvaro', 'Jon', 'Marta']);
+
+  const [{ teamAPlayers }] = await league.generateFixtures();
+
+  expect(teamAPlayers.map(({ name }) => name)).toEqual(['Álvaro', 'Zoe']);
+});
+
 test('a fixture is played once its match is won', async () => {
   const league = await createLeagueWithFixture();
 

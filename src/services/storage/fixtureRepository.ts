@@ -1,5 +1,6 @@
 // The fixtures table.
 import { getFixtureStatus, type Fixture } from '@/domain/fixture';
+import { sortPlayersByName } from '@/domain/lineup';
 import { createRoundRobin, type LegCount, type Pair } from '@/domain/roundRobin';
 
 import type { SqlConnection } from './database';
@@ -25,7 +26,7 @@ interface FixtureRow extends Pick<Fixture, 'id' | 'leagueId' | 'round'> {
 }
 
 const SELECT_PLAYERS_JSON = `
-  SELECT json_group_array(json_object('id', id, 'name', name) ORDER BY nameKey) FROM players`;
+  SELECT json_group_array(json_object('id', id, 'name', name)) FROM players`;
 
 const SELECT_FIXTURES = `
   SELECT id, leagueId, round,
@@ -59,8 +60,8 @@ export function createFixtureRepository({
         return rows.map(({ teamAJson, teamBJson, matchJson, ...columns }) => {
           const fixture = {
             ...columns,
-            teamAPlayers: JSON.parse(teamAJson),
-            teamBPlayers: JSON.parse(teamBJson),
+            teamAPlayers: sortPlayersByName(JSON.parse(teamAJson)),
+            teamBPlayers: sortPlayersByName(JSON.parse(teamBJson)),
             match: matchJson === null ? null : JSON.parse(matchJson),
           };
           return { ...fixture, status: getFixtureStatus(fixture, memberIds) };
