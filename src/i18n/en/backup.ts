@@ -9,7 +9,7 @@ export const backup = {
   exportConfirmMessage:
     'The file includes your notes and the location of each match. Anyone you send it to can read them.',
   exportConfirm: 'Export',
-  importTitle: 'Bring a copy in',
+  importTitle: 'Restore or merge',
   importDetail:
     'Adds what this phone is missing, and shows you first. No match here is deleted or replaced.',
   importLimit: 'Files of up to {{maxMegabytes}} MB.',
@@ -36,8 +36,8 @@ export const backup = {
     importedTitle: 'Backup imported',
     nothingTitle: 'Nothing to add',
     nothingDetail: 'Importing this file would change nothing on this phone.',
-    memberships_one: '{{count}} place in a league',
-    memberships_other: '{{count}} places in leagues',
+    memberships_one: '{{count}} league membership',
+    memberships_other: '{{count}} league memberships',
     fixtures_one: '{{count}} fixture',
     fixtures_other: '{{count}} fixtures',
     settings: 'The settings saved in the file',

@@ -74,6 +74,10 @@ export const expoBackupFiles: BackupFileService = {
       async copyToTemporaryFile(byteCount) {
         const copy = new File(createDirectory('picked'), FILE_NAME);
         await source.copy(copy);
+        // On Android, copying from a provider that streams its files can silently write nothing.
+        if (copy.size < (asset.size ?? 0)) {
+          throw new Error(`copy.size must be ${asset.size}, received ${copy.size}`);
+        }
         return readFileHead(copy, byteCount);
       },
       release() {
