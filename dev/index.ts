@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { phoneServices } from '@/services/phoneServices';
 
 import { createBrowserServices } from './browserServices';
+import { measureBareCommit } from './measureBareCommit';
 import { applyPreviewOptions, type PreviewOptions } from './previewOptions';
 
 const isBrowser = Platform.OS === 'web';
@@ -16,4 +17,5 @@ const options: PreviewOptions = {
 };
 const services = applyPreviewOptions(isBrowser ? createBrowserServices() : phoneServices, options);
 
+globalThis.measureBareCommit = measureBareCommit;
 registerRootComponent(() => createElement(App, { services }));

@@ -34,7 +34,7 @@ async function insertActions(connection: SqlConnection, actions: Action[]): Prom
 }
 
 function playSampleMatch(
-  { seed, teamNames }: SeasonOptions,
+  { seed, teamNames, pointsPerGame }: SeasonOptions,
   { leagueId, players }: PlayerPool,
   random: Random,
   matchIndex: number,
@@ -53,7 +53,7 @@ function playSampleMatch(
     teamBName,
     teamAPlayers: lineup.slice(0, 2),
     teamBPlayers: lineup.slice(2),
-    pointsPerGame: 40,
+    pointsPerGame,
     vacasToWin: 3,
     source: 'live',
     status: 'in_progress',
@@ -70,7 +70,7 @@ function playSampleMatch(
   return { ...state, match: { ...state.match, status: 'abandoned', endedAt: startedAt } };
 }
 
-/** The newest match starts about a day before `now`. The database must be migrated and empty. */
+/** The newest match starts about a day before `now`. Seasons in one database differ in seed and names. */
 export function insertSeason(
   connection: SqlConnection,
   options: SeasonOptions,

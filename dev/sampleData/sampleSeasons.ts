@@ -6,6 +6,7 @@ export interface SeasonOptions {
   leagueNames: string[];
   membersPerLeague: number;
   matchCount: number;
+  pointsPerGame: number;
 }
 
 const club: SeasonOptions = {
@@ -15,6 +16,7 @@ const club: SeasonOptions = {
   leagueNames: ['Liga de invierno', 'Fiestas'],
   membersPerLeague: 8,
   matchCount: 24,
+  pointsPerGame: 40,
 };
 
 /** Every name is at or near its limit. */
