@@ -22,7 +22,9 @@ function createProject(platform, testFilePattern) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
-      // The sources that Metro bundles. The CommonJS build loads native modules that Jest lacks.
+      // The sources that Metro bundles, which behave differently from the CommonJS builds.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transform: { '\\.md$': '<rootDir>/tools/jestMarkdownTransformer.js' },

@@ -1,6 +1,7 @@
 // Providers and start-up.
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -44,13 +45,15 @@ export function App({ services }: AppProps): ReactNode {
   }, [isReady, services]);
 
   if (!isReady) return null;
+  const systemIconStyle = theme.dark ? 'light' : 'dark';
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <PaperProvider theme={theme}>
-              <StatusBar style={theme.dark ? 'light' : 'dark'} />
+              <StatusBar style={systemIconStyle} />
+              <NavigationBar style={systemIconStyle} />
               <AppContent {...sessionLoader} />
             </PaperProvider>
           </ServicesContext>

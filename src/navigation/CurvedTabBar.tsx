@@ -2,7 +2,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppIcon, type IconName } from '@/components/common/AppIcon';
@@ -21,6 +21,8 @@ const TABS = [
 /** How far the bar reaches over the screen above it. */
 const CURVE_HEIGHT = 24;
 const COUNTER_SIZE = 58;
+/** VoiceOver has no trait for `tab`, and would read the label as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   title: string;
@@ -34,7 +36,7 @@ function TabButton({ title, icon, isActive, onPress }: TabButtonProps): ReactEle
   const activeStyle = { backgroundColor: colors.gold, borderColor: colors.background };
   return (
     <TouchTarget
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isActive}
       label={title}
       onPress={onPress}

@@ -1,7 +1,7 @@
 // A rounded dialog that stays above the keyboard. It is open for as long as it is mounted.
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
@@ -9,6 +9,8 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { radius, spacing, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
+
+const MAX_DIALOG_WIDTH = 420;
 
 interface AppDialogProps {
   title: string;
@@ -29,6 +31,8 @@ export function AppDialog({
 }: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // A number, because on iOS Paper applies `width` and `maxWidth` to different views.
+  const width = Math.min(MAX_DIALOG_WIDTH, useWindowDimensions().width - 2 * spacing.lg);
   useOverlay(true, onDismiss);
   return (
     <Portal>
@@ -43,7 +47,7 @@ export function AppDialog({
             style={styles.margin}
             contentContainerStyle={[
               styles.dialog,
-              { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+              { width, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
             ]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -65,8 +69,6 @@ const styles = StyleSheet.create({
   margin: { padding: spacing.lg },
   dialog: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: 420,
     maxHeight: '100%',
     borderRadius: radius.sheet,
     borderWidth: 1,

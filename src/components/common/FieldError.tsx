@@ -1,6 +1,8 @@
 // The error under a field.
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 
 interface FieldErrorProps {
@@ -8,9 +10,10 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="bodySmall" color="error" role="alert" aria-live="polite">
+    <AppText variant="bodySmall" color="error" role="alert">
       {message}
     </AppText>
   );

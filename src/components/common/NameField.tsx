@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import type { NameError } from '@/domain/names';
+import { useMirroredValue } from '@/hooks/useMirroredValue';
 import { radius, spacing, useAppTheme } from '@/theme';
 
 import { FieldError } from './FieldError';
@@ -26,10 +27,13 @@ export function NameField({
   error,
   maxNameLength,
   duplicateMessage,
+  value,
+  onChangeText,
   ...inputProps
 }: NameFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const [text, changeText] = useMirroredValue(value, onChangeText);
   const messages: Record<NameError, string> = {
     required: t('common.nameRequired'),
     tooLong: t('common.nameTooLong', { maxLength: maxNameLength }),
@@ -43,6 +47,8 @@ export function NameField({
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
+        value={text}
+        onChangeText={changeText}
         error={error !== null}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}

@@ -17,6 +17,7 @@ export function ScrollBody({ children, style }: ScrollBodyProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}
     >

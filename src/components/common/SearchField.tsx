@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useMirroredValue } from '@/hooks/useMirroredValue';
 import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/theme';
 
 import { AppIcon } from './AppIcon';
@@ -17,9 +18,15 @@ interface SearchFieldProps extends Pick<
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const [text, changeText] = useMirroredValue(value, onChangeText);
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
       <AppIcon name="magnify" color="onSurfaceVariant" />
@@ -28,17 +35,19 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
+        value={text}
+        onChangeText={changeText}
         autoCorrect={false}
         returnKeyType="search"
         style={[styles.input, { color: colors.onSurface }]}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {text !== '' && (
         <IconAction
           icon="close"
           size={20}
           label={t('common.clearSearch')}
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

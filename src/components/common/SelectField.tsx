@@ -1,9 +1,10 @@
 // A compact field for the native picker: a dropdown on Android, a wheel in a sheet on iOS.
-import { Picker } from '@react-native-picker/picker';
+import { Picker, type PickerProps } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useMirroredValue } from '@/hooks/useMirroredValue';
 import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/theme';
 
 import { AppIcon } from './AppIcon';
@@ -12,6 +13,40 @@ import { PillButton } from './PillButton';
 import type { Option } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { TouchTarget } from './TouchTarget';
+
+/** The picker works on indexes, because the platforms return other values with different types. */
+interface IndexPickerProps {
+  label: string;
+  itemLabels: string[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+  style?: PickerProps['style'];
+}
+
+function IndexPicker(props: IndexPickerProps): ReactElement {
+  const { colors } = useAppTheme();
+  const itemStyle = { color: colors.onSurface, backgroundColor: colors.surface };
+  return (
+    <Picker
+      accessibilityLabel={props.label}
+      mode="dropdown"
+      selectedValue={String(props.selectedIndex)}
+      onValueChange={(_value, index) => props.onSelect(index)}
+      dropdownIconColor={colors.onSurface}
+      itemStyle={itemStyle}
+      style={[itemStyle, props.style]}
+    >
+      {props.itemLabels.map((itemLabel, index) => (
+        <Picker.Item key={index} label={itemLabel} value={String(index)} style={itemStyle} />
+      ))}
+    </Picker>
+  );
+}
+
+function WheelPicker(props: IndexPickerProps): ReactElement {
+  const [selectedIndex, selectIndex] = useMirroredValue(props.selectedIndex, props.onSelect);
+  return <IndexPicker {...props} selectedIndex={selectedIndex} onSelect={selectIndex} />;
+}
 
 interface SelectFieldProps<Value> {
   label: string;
@@ -29,31 +64,23 @@ export function SelectField<Value>({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectedIndex = options.findIndex((option) => option.value === value);
   const fieldStyle = [styles.field, { borderColor: colors.outline }];
-  const isWheel = Platform.OS === 'ios';
+  const pickerProps: IndexPickerProps = {
+    label,
+    itemLabels: options.map((option) => option.label),
+    selectedIndex: options.findIndex((option) => option.value === value),
+    onSelect: (index) => options[index] && onChange(options[index].value),
+  };
 
-  // The picker gets indexes, because the platforms return other values with different types.
-  const picker = (
-    <Picker
-      aria-label={label}
-      mode="dropdown"
-      selectedValue={String(selectedIndex)}
-      onValueChange={(_value, index) => options[index] && onChange(options[index].value)}
-      dropdownIconColor={colors.onSurface}
-      itemStyle={{ color: colors.onSurface }}
-      style={
-        !isWheel && [styles.dropdown, { color: colors.onSurface, backgroundColor: colors.surface }]
-      }
-    >
-      {options.map((option, index) => (
-        <Picker.Item key={index} label={option.label} value={String(index)} />
-      ))}
-    </Picker>
-  );
-  if (!isWheel) return <View style={fieldStyle}>{picker}</View>;
+  if (Platform.OS !== 'ios') {
+    return (
+      <View style={fieldStyle}>
+        <IndexPicker {...pickerProps} style={styles.dropdown} />
+      </View>
+    );
+  }
 
-  const selectedLabel = options[selectedIndex]?.label;
+  const selectedLabel = pickerProps.itemLabels[pickerProps.selectedIndex];
   return (
     <>
       <TouchTarget
@@ -71,7 +98,7 @@ export function SelectField<Value>({
         <AppText variant="headlineSmall" role="heading">
           {label}
         </AppText>
-        {picker}
+        <WheelPicker {...pickerProps} />
         <PillButton label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
       </Sheet>
     </>

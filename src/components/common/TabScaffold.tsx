@@ -27,7 +27,6 @@ export function TabScaffold({ title, actions, children }: TabScaffoldProps): Rea
           variant="headlineLarge"
           role="heading"
           numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >

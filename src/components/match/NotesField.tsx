@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { MAX_NOTES_LENGTH } from '@/domain/match';
+import { useMirroredValue } from '@/hooks/useMirroredValue';
 import type { NotesDraft } from '@/hooks/useNotesDraft';
 import { fontFamilies, radius, spacing, useAppTheme } from '@/theme';
 
@@ -18,7 +19,8 @@ interface NotesFieldProps {
 export function NotesField({ draft, autoFocus }: NotesFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { length } = draft.text;
+  const [text, changeText] = useMirroredValue(draft.text, draft.setText);
+  const { length } = text;
   const isFull = length >= MAX_NOTES_LENGTH;
   const counter = `${length}/${MAX_NOTES_LENGTH}`;
   return (
@@ -31,8 +33,8 @@ export function NotesField({ draft, autoFocus }: NotesFieldProps): ReactElement 
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         maxLength={MAX_NOTES_LENGTH}
-        value={draft.text}
-        onChangeText={draft.setText}
+        value={text}
+        onChangeText={changeText}
         onBlur={draft.flush}
         style={[
           styles.input,

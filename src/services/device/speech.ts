@@ -9,6 +9,13 @@ export interface SpeechService {
 export const expoSpeech: SpeechService = {
   speak: (text, language) =>
     new Promise((resolve, reject) => {
-      Speech.speak(text, { language, onDone: resolve, onStopped: resolve, onError: reject });
+      Speech.speak(text, {
+        language,
+        // On iOS the app's own session would stop the user's music instead of lowering it.
+        useApplicationAudioSession: false,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      });
     }),
 };

@@ -89,7 +89,7 @@ export const BetCentre = memo(function BetCentre({
           onPress={() => onOpen(lance)}
           style={styles.key}
         >
-          <AppText variant="labelMedium" numberOfLines={1} adjustsFontSizeToFit {...TEXT_PROPS}>
+          <AppText variant="labelMedium" {...TEXT_PROPS}>
             {name}
           </AppText>
         </TouchTarget>

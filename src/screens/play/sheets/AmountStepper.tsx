@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconAction } from '@/components/common/IconAction';
 import { TouchTarget } from '@/components/common/TouchTarget';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing, useAppTheme } from '@/theme';
 
 import { BOARD_FONT_SCALE_LIMIT, KEY_GAP } from '../scoreboard/boardLayout';
@@ -21,6 +22,7 @@ interface AmountStepperProps {
 export function AmountStepper({ amount, maxAmount, onChange }: AmountStepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  useAnnouncement(t('match.stones', { count: amount }));
   const stepStyle = [styles.step, { borderColor: colors.outline }];
   return (
     <View style={styles.row}>
@@ -34,7 +36,6 @@ export function AmountStepper({ amount, maxAmount, onChange }: AmountStepperProp
       <AppText
         variant="displayMedium"
         align="center"
-        aria-live="polite"
         allowFontScaling={false}
         style={styles.amount}
       >

@@ -1,7 +1,7 @@
 // Count hand: pays Grande, Chica, Pares and Juego or Punto in order, one tap each.
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
@@ -10,6 +10,7 @@ import { getCountLance } from '@/domain/hand';
 import { getPayableTeams } from '@/domain/lancePayment';
 import type { MatchState } from '@/domain/scoring';
 import { useLiveMatch } from '@/hooks/appContexts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { useDispatch } from '../useDispatch';
@@ -44,9 +45,7 @@ export function CountSheet({ matchState, onClose }: BoardSheetProps): ReactEleme
   useEffect(() => {
     if (hasEnded) onClose();
   }, [hasEnded, onClose]);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(question);
-  }, [question]);
+  useAnnouncement(question);
 
   return (
     <>
