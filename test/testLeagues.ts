@@ -1,6 +1,6 @@
 // Helpers that put leagues, fixtures and recorded results in a test database.
 import type { Fixture } from '@/domain/fixture';
-import type { Lineup } from '@/domain/lineup';
+import type { SavedLineups } from '@/domain/lineup';
 import type { MatchPlayer } from '@/domain/match';
 import type { RecordedResult } from '@/domain/recordedResult';
 import type { Pair } from '@/domain/roundRobin';
@@ -14,7 +14,7 @@ export interface TestLeague extends TestStorage {
   leagueId: string;
   getPlayer(name: string): MatchPlayer;
   /** The first two names are team A. */
-  getLineup(names: string[]): Lineup;
+  getLineup(names: string[]): SavedLineups;
   recordResult(
     names: string[],
     vacasA: number,
@@ -41,7 +41,7 @@ export async function createTestLeague(
     return { id: player.id, name };
   }
 
-  const getLineup = (names: string[]): Lineup => ({
+  const getLineup = (names: string[]): SavedLineups => ({
     teamAPlayers: names.slice(0, 2).map(getPlayer),
     teamBPlayers: names.slice(2, 4).map(getPlayer),
   });

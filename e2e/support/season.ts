@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getControl, matchPrefix, pressControls } from './controls';
 
-export const SEASON_LEAGUE_NAME = 'Liga de invierno';
+const SEASON_LEAGUE_NAME = 'Liga de invierno';
 
 /** Strongest first. */
 const SEASON_PAIRS = [

@@ -1,5 +1,5 @@
 // A league's fixtures, whose status follows from their match and the league's members.
-import { createTeamNames, listLineupPlayers, type Lineup } from './lineup';
+import { createTeamNames, listLineupPlayers, type SavedLineups } from './lineup';
 import type { Match, MatchPlayer } from './match';
 import type { MatchSetup } from './matchSetup';
 import type { Pair } from './roundRobin';
@@ -10,7 +10,7 @@ export type FixtureMatch = Pick<Match, 'id' | 'vacasA' | 'vacasB' | 'winner'>;
 export type FixtureStatus = 'open' | 'inProgress' | 'played' | 'onHold' | 'bye';
 
 /** A bye has no `teamBPlayers`. */
-export interface Fixture extends Lineup {
+export interface Fixture extends SavedLineups {
   id: string;
   leagueId: string;
   round: number;

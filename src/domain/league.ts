@@ -2,7 +2,7 @@
 import { PLAYERS_PER_TEAM, TEAMS } from './match';
 import type { Player } from './player';
 
-export const MIN_MEMBERS_TO_PLAY = PLAYERS_PER_TEAM * TEAMS.length;
+const MIN_MEMBERS_TO_PLAY = PLAYERS_PER_TEAM * TEAMS.length;
 
 export interface League {
   id: string;

@@ -3,12 +3,12 @@ import type { Match, MatchPlayer, TeamNames } from './match';
 import { MAX_TEAM_NAME_LENGTH } from './names';
 import { compareNames, countCharacters, getNameKey } from './text';
 
-export type Lineup = Pick<Match, 'teamAPlayers' | 'teamBPlayers'>;
+export type SavedLineups = Pick<Match, 'teamAPlayers' | 'teamBPlayers'>;
 
 const NAME_SEPARATOR = ' & ';
 const MAX_SHORT_NAME_LENGTH = Math.floor((MAX_TEAM_NAME_LENGTH - NAME_SEPARATOR.length) / 2);
 
-export function listLineupPlayers({ teamAPlayers, teamBPlayers }: Lineup): MatchPlayer[] {
+export function listLineupPlayers({ teamAPlayers, teamBPlayers }: SavedLineups): MatchPlayer[] {
   return [...teamAPlayers, ...teamBPlayers];
 }
 
@@ -38,7 +38,7 @@ function createTeamName(players: MatchPlayer[]): string {
 }
 
 /** "Ane & Luis" and "Marta & Jon": always distinct and within `MAX_TEAM_NAME_LENGTH`. */
-export function createTeamNames({ teamAPlayers, teamBPlayers }: Lineup): TeamNames {
+export function createTeamNames({ teamAPlayers, teamBPlayers }: SavedLineups): TeamNames {
   const teamAName = createTeamName(teamAPlayers);
   const teamBName = createTeamName(teamBPlayers);
   if (getNameKey(teamAName) !== getNameKey(teamBName)) return { teamAName, teamBName };

@@ -1,9 +1,9 @@
 // The result of a match played at another table, and its validation.
-import { listLineupPlayers, type Lineup } from './lineup';
+import { listLineupPlayers, type SavedLineups } from './lineup';
 import { PLAYERS_PER_TEAM, TEAMS, type Match, type MatchRules } from './match';
 
 export interface RecordedResult
-  extends Lineup, MatchRules, Pick<Match, 'leagueId' | 'fixtureId' | 'startedAt'> {
+  extends SavedLineups, MatchRules, Pick<Match, 'leagueId' | 'fixtureId' | 'startedAt'> {
   vacasA: number;
   vacasB: number;
 }
@@ -23,7 +23,7 @@ export function findScoreError({ vacasA, vacasB, vacasToWin }: ResultDraft): Sco
 }
 
 /** Two players a team, all four distinct. */
-export function isLineupComplete(lineup: Lineup): boolean {
+export function isLineupComplete(lineup: SavedLineups): boolean {
   const playerIds = listLineupPlayers(lineup).map(({ id }) => id);
   return (
     TEAMS.every((team) => lineup[`team${team}Players`].length === PLAYERS_PER_TEAM) &&

@@ -4,6 +4,9 @@ import { Text, type TextProps } from 'react-native-paper';
 
 import { useAppTheme, type ColorName } from '@/theme';
 
+/** A headline is large already, and at twice its size a single word can outgrow the screen. */
+const HEADLINE_FONT_SCALE_LIMIT = 1.5;
+
 interface AppTextProps extends TextProps<never> {
   color?: ColorName;
   align?: 'center' | 'right';
@@ -20,6 +23,7 @@ export function AppText({
   return (
     <Text
       variant={variant}
+      maxFontSizeMultiplier={variant.startsWith('headline') ? HEADLINE_FONT_SCALE_LIMIT : undefined}
       style={[{ color: colors[color] }, align && { textAlign: align }, style]}
       {...textProps}
     />

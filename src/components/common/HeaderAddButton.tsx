@@ -3,8 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { PillButton } from './PillButton';
 
-type HeaderAddButtonProps = Required<
-  Pick<ComponentProps<typeof PillButton>, 'label' | 'accessibilityLabel' | 'onPress'>
+type HeaderAddButtonProps = Pick<
+  ComponentProps<typeof PillButton>,
+  'label' | 'accessibilityLabel' | 'onPress'
 >;
 
 export function HeaderAddButton(props: HeaderAddButtonProps): ReactElement {

@@ -2,15 +2,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, spacing, useAppTheme } from '@/theme';
+import { radius, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import type { Option } from './options';
 import { TouchTarget } from './TouchTarget';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -49,7 +45,7 @@ export function SegmentedControl<Value>({
               variant="titleSmall"
               align="center"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
             >
               {option.label}
             </AppText>
@@ -62,5 +58,5 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.pill, overflow: 'hidden' },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 },
 });

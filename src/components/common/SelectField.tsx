@@ -9,8 +9,8 @@ import { fontFamilies, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/th
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import type { Option } from './options';
 import { PillButton } from './PillButton';
-import type { Option } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { TouchTarget } from './TouchTarget';
 

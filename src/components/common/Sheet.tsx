@@ -69,6 +69,8 @@ function SheetSurface({
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={hasList}
         enableDynamicSizing={!hasList}
         snapPoints={hasList ? LIST_SNAP_POINTS : undefined}

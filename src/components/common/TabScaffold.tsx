@@ -27,7 +27,7 @@ export function TabScaffold({ title, actions, children }: TabScaffoldProps): Rea
           variant="headlineLarge"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={actions ? 1 : 1.3}
           style={styles.title}
         >
           {title}

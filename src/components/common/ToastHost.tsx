@@ -40,7 +40,12 @@ export function ToastHost(): ReactNode {
         style={[styles.toast, { backgroundColor: colors[fill] }]}
       >
         <AppIcon name={icon} size={22} color={text} />
-        <AppText variant="titleMedium" color={text} style={styles.message}>
+        <AppText
+          variant="titleMedium"
+          color={text}
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
       </Animated.View>

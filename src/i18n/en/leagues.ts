@@ -3,7 +3,6 @@ export const leagues = {
   title: 'Leagues',
   empty: 'Create a league to keep the standings.',
   emptyDetail: 'Pick the players, and the table follows every match.',
-  new: 'New',
   newLeague: 'New league',
   playerCount_one: '{{count}} player',
   playerCount_other: '{{count}} players',

@@ -5,7 +5,6 @@ export const leagues: typeof english = {
   title: 'Ligas',
   empty: 'Crea una liga para llevar la clasificación.',
   emptyDetail: 'Elige a los jugadores y la tabla se pone al día con cada partida.',
-  new: 'Nueva',
   newLeague: 'Nueva liga',
   playerCount_one: '{{count}} jugador',
   playerCount_other: '{{count}} jugadores',

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
-import type { Option } from '@/components/common/SegmentedControl';
+import type { Option } from '@/components/common/options';
 import { TouchTarget } from '@/components/common/TouchTarget';
 import { radius, spacing, useAppTheme } from '@/theme';
 

@@ -25,11 +25,7 @@ export function LeaguesScreen(): ReactElement {
       title={t('leagues.title')}
       actions={
         Boolean(query.data?.length) && (
-          <HeaderAddButton
-            label={t('leagues.new')}
-            accessibilityLabel={t('leagues.newLeague')}
-            onPress={openLeagueForm}
-          />
+          <HeaderAddButton label={t('leagues.newLeague')} onPress={openLeagueForm} />
         )
       }
     >

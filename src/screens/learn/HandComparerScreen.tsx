@@ -9,6 +9,7 @@ import { DetailScaffold, ScreenFooter } from '@/components/common/DetailScaffold
 import { PillButton } from '@/components/common/PillButton';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { compareHands, emptyHandEntry, reduceHandEntry } from '@/domain/handComparison';
+import { useIsShortWindow } from '@/hooks/useWindowShape';
 import { useSettings } from '@/stores/settingsStore';
 import { spacing } from '@/theme';
 
@@ -16,7 +17,6 @@ import { LanceResults } from './comparer/LanceResults';
 import { RankKeypad } from './comparer/RankKeypad';
 import { SeatHand } from './comparer/SeatHand';
 import { KingCountControl } from './KingCountControl';
-import { useIsShortWindow } from './useIsShortWindow';
 
 export function HandComparerScreen(): ReactElement {
   const { t } = useTranslation();

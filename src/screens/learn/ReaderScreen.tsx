@@ -7,6 +7,7 @@ import { DetailScaffold, ScreenFooter } from '@/components/common/DetailScaffold
 import { IconAction } from '@/components/common/IconAction';
 import type { DocumentPosition } from '@/domain/learnDocument';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useIsShortWindow } from '@/hooks/useWindowShape';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettings } from '@/stores/settingsStore';
 import { spacing } from '@/theme';
@@ -17,7 +18,6 @@ import { PageButtons } from './reader/PageButtons';
 import { PageProgress } from './reader/PageProgress';
 import { ReaderPage } from './reader/ReaderPage';
 import { SearchablePage } from './reader/SearchablePage';
-import { useIsShortWindow } from './useIsShortWindow';
 
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactElement {
   const { documentId, pageIndex: requestedPageIndex } = route.params;

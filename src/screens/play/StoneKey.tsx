@@ -9,7 +9,7 @@ import { useLiveMatch } from '@/hooks/appContexts';
 import { formatSigned } from '@/i18n/formatters';
 import { radius, useAppTheme, type ColorName } from '@/theme';
 
-import { BOARD_FONT_SCALE_LIMIT } from './scoreboard/boardLayout';
+import { BOARD_FONT_SCALE_LIMIT } from './keyMetrics';
 
 type Emphasis = 'filled' | 'tonal' | 'outlined';
 

@@ -8,6 +8,7 @@ import { IconBadge } from '@/components/common/Badges';
 import { DetailScaffold } from '@/components/common/DetailScaffold';
 import { FieldRow } from '@/components/common/FieldRow';
 import { NavigationCard } from '@/components/common/NavigationCard';
+import { createNumberOptions } from '@/components/common/options';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -83,7 +84,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <FieldRow label={t('settings.defaultPoints')}>
             <SegmentedControl
               label={t('settings.defaultPoints')}
-              options={STANDARD_POINTS_PER_GAME.map((value) => ({ value, label: String(value) }))}
+              options={createNumberOptions(STANDARD_POINTS_PER_GAME)}
               value={settings.defaultPoints}
               onChange={(defaultPoints) => updateSettings({ defaultPoints })}
             />

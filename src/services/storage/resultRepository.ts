@@ -1,5 +1,5 @@
 // Results of matches played at another table, stored as finished matches without a log.
-import { createTeamNames, listLineupPlayers, type Lineup } from '@/domain/lineup';
+import { createTeamNames, listLineupPlayers, type SavedLineups } from '@/domain/lineup';
 import { findMatchWinner, type Match } from '@/domain/match';
 import type { RecordedResult } from '@/domain/recordedResult';
 
@@ -32,7 +32,7 @@ function createScoreColumns(result: RecordedResult): ScoreColumns {
   };
 }
 
-function getLineupKey(lineup: Lineup): string {
+function getLineupKey(lineup: SavedLineups): string {
   return JSON.stringify(listLineupPlayers(lineup).map(({ id }) => id));
 }
 

@@ -70,7 +70,7 @@ export function MemberChecklist(props: MemberChecklistProps): ReactElement {
           {header}
           <View style={styles.heading}>
             <SectionHeading>{t('players.title')}</SectionHeading>
-            <AppText color="onSurfaceVariant" aria-live="polite">
+            <AppText color="onSurfaceVariant">
               {t('leagues.form.selectedCount', { count: members.length })}
             </AppText>
           </View>

@@ -6,6 +6,7 @@ import { ScreenFooter } from '@/components/common/DetailScaffold';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import { FieldError } from '@/components/common/FieldError';
 import { FieldRow } from '@/components/common/FieldRow';
+import { createNumberOptions } from '@/components/common/options';
 import { PillButton } from '@/components/common/PillButton';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SelectField } from '@/components/common/SelectField';
@@ -94,7 +95,7 @@ export function ResultForm({ initialDraft, candidates, onSave }: ResultFormProps
           <FieldRow label={t('match.vacasToWin')}>
             <SelectField
               label={t('match.vacasToWin')}
-              options={VACAS_TO_WIN_OPTIONS.map((value) => ({ value, label: String(value) }))}
+              options={createNumberOptions(VACAS_TO_WIN_OPTIONS)}
               value={draft.vacasToWin}
               onChange={(vacasToWin) => changeDraft({ vacasToWin })}
             />

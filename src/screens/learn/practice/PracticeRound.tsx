@@ -8,10 +8,10 @@ import { ScreenFooter } from '@/components/common/DetailScaffold';
 import { PillButton } from '@/components/common/PillButton';
 import type { KingCount } from '@/domain/handRanking';
 import { dealPracticeQuestion } from '@/domain/practice';
+import { useIsShortWindow } from '@/hooks/useWindowShape';
 import { spacing } from '@/theme';
 
 import { KingCountControl } from '../KingCountControl';
-import { useIsShortWindow } from '../useIsShortWindow';
 import { AnswerExplanation } from './AnswerExplanation';
 import { HandChoice } from './HandChoice';
 

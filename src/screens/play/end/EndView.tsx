@@ -1,7 +1,7 @@
 // The End screen: the result, notes, and what to do next.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/common/PillButton';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
@@ -12,6 +12,7 @@ import { createRematchSetup, type MatchSetup } from '@/domain/matchSetup';
 import type { MatchState } from '@/domain/scoring';
 import { useLiveMatch } from '@/hooks/appContexts';
 import { useNotesDraft } from '@/hooks/useNotesDraft';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { DOUBLE_TAP_LOCK_MS } from '@/stores/liveMatchStore';
 import { spacing } from '@/theme';
 
@@ -30,13 +31,12 @@ interface EndViewProps {
 
 export function EndView({ matchState, winner, onOpenSetup, onDone }: EndViewProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const dispatch = useDispatch();
   const startMatch = useStartMatch();
   const notesDraft = useNotesDraft(matchState.match);
   const isLocked = useLiveMatch((liveMatch) => liveMatch.isInputLocked);
   const lockInput = useLiveMatch((liveMatch) => liveMatch.lockInput);
-  const isLandscape = width > height;
+  const isLandscape = useWindowShape() === 'landscape';
 
   /** The lock keeps a second tap from reaching the Scoreboard, which can appear under the finger. */
   function getButtonProps(action: () => unknown): { isLocked: boolean; onPress: () => void } {

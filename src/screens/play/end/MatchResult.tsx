@@ -1,7 +1,7 @@
 // The result on the End screen: the winner, the vacas, each game's score, duration and location.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppIcon, type IconName } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -10,6 +10,7 @@ import { getGameResults, type GameResult } from '@/domain/gameLog';
 import { getTeamSummary, type Team } from '@/domain/match';
 import type { MatchState } from '@/domain/scoring';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { formatScore } from '@/i18n/formatters';
 import { radius, spacing, useAppTheme } from '@/theme';
 
@@ -25,7 +26,7 @@ export function MatchResult({ matchState, winner }: MatchResultProps): ReactElem
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDuration, formatLocation } = useFormatters();
-  const isShort = useWindowDimensions().height < 720;
+  const isShort = useWindowShape() !== 'tall';
   const { name, players } = getTeamSummary(match, winner);
   const [first, second] = players.map((player) => player.name);
 

@@ -1,11 +1,12 @@
 // The green card that starts a match.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardFan } from '@/components/artwork/CardFan';
 import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { radius, spacing, useAppTheme } from '@/theme';
 
 interface NewMatchCardProps {
@@ -15,11 +16,11 @@ interface NewMatchCardProps {
 export function NewMatchCard({ onPress }: NewMatchCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const windowShape = useWindowShape();
+  const isLandscape = windowShape === 'landscape';
   return (
     <View style={[styles.card, isLandscape && styles.row, { backgroundColor: colors.felt }]}>
-      <CardFan width={height < 720 ? 200 : 260} />
+      <CardFan width={windowShape === 'tall' ? 260 : 200} />
       <View style={[styles.texts, isLandscape && styles.textsBesideFan]}>
         <AppText variant="headlineMedium" color="onFelt" align="center">
           {t('play.heroTitle')}

@@ -11,7 +11,7 @@ import { getTeamSummary, TEAMS, type Match } from '@/domain/match';
 import { useFormatters } from '@/hooks/useFormatters';
 import { radius, spacing, useAppTheme } from '@/theme';
 
-import { describeTeamScore } from '../teamText';
+import { describeTeamScore } from '../playText';
 import { VacaDots } from '../VacaDots';
 
 interface ResumeCardProps {

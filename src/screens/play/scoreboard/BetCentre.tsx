@@ -12,11 +12,12 @@ import type { TeamNames } from '@/domain/match';
 import { useLiveMatch } from '@/hooks/appContexts';
 import { radius, useAppTheme } from '@/theme';
 
+import { KEY_GAP, TIGHT_FONT_SCALE_LIMIT } from '../keyMetrics';
+import { getChipName } from '../playText';
 import type { OpenOverlay } from '../sheets/BoardOverlays';
 import { useDispatch } from '../useDispatch';
-import { KEY_GAP } from './boardLayout';
 
-const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: TIGHT_FONT_SCALE_LIMIT } as const;
 
 interface BetCentreProps extends TeamNames {
   lances: HandState['lances'];
@@ -70,7 +71,7 @@ export const BetCentre = memo(function BetCentre({
   }
 
   function renderLance(lance: Lance): ReactElement {
-    const name = lance === 'juego' ? t('match.juegoOrPunto') : t(`match.lance.${lance}`);
+    const name = getChipName(lance, t);
     const { fill, content, valueText } = getKeyAppearance(lances[lance]);
     const borderColor = lances[lance].stake > 0 ? colors.goldOutline : colors.outlineVariant;
     return (
@@ -79,7 +80,7 @@ export const BetCentre = memo(function BetCentre({
         style={[
           styles.lance,
           isSingleRow && styles.sideBySide,
-          lance === 'juego' && (isSingleRow ? styles.wideInRow : styles.wide),
+          lance === 'juego' && styles.wide,
           { backgroundColor: colors.surface, borderColor },
         ]}
       >
@@ -113,7 +114,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
   lance: { flex: 1, borderWidth: 1, borderRadius: radius.key, overflow: 'hidden' },
   sideBySide: { flexDirection: 'row' },
-  wide: { flex: 1.25 },
-  wideInRow: { flex: 1.35 },
+  wide: { flex: 1.35 },
   key: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
 });

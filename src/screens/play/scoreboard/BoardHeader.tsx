@@ -11,6 +11,7 @@ import { OverflowMenu } from '@/components/common/OverflowMenu';
 import { TouchTarget } from '@/components/common/TouchTarget';
 import { spacing, tabularFigures } from '@/theme';
 
+import { TIGHT_FONT_SCALE_LIMIT } from '../keyMetrics';
 import type { OpenOverlay } from '../sheets/BoardOverlays';
 import { ElapsedTime } from './ElapsedTime';
 
@@ -34,13 +35,13 @@ export const BoardHeader = memo(function BoardHeader({
     <View style={[styles.header, !!children && styles.headerWithButtons]}>
       <IconAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <AppText variant="titleLarge" role="heading" maxFontSizeMultiplier={1.15}>
+        <AppText variant="titleLarge" role="heading" maxFontSizeMultiplier={TIGHT_FONT_SCALE_LIMIT}>
           {t('match.game', { game })}
         </AppText>
         <AppText
           variant="bodySmall"
           color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE_LIMIT}
           style={tabularFigures}
         >
           {t('play.board.target', { points: pointsPerGame })} · <ElapsedTime />
@@ -50,7 +51,7 @@ export const BoardHeader = memo(function BoardHeader({
       <TouchTarget label={t('match.actions')} onPress={() => onOpen('log')} style={styles.actions}>
         <AppIcon name="format-list-bulleted" />
         {!children && (
-          <AppText variant="labelMedium" maxFontSizeMultiplier={1.15}>
+          <AppText variant="labelMedium" maxFontSizeMultiplier={TIGHT_FONT_SCALE_LIMIT}>
             {t('match.actions')}
           </AppText>
         )}

@@ -8,14 +8,15 @@ import { IconAction } from '@/components/common/IconAction';
 import { PillButton } from '@/components/common/PillButton';
 import { TouchTarget } from '@/components/common/TouchTarget';
 import { useLiveMatch } from '@/hooks/appContexts';
+import { type WindowShape } from '@/hooks/useWindowShape';
 import { radius, spacing, useAppTheme } from '@/theme';
 
+import { BOARD_FONT_SCALE_LIMIT, KEY_GAP, TIGHT_FONT_SCALE_LIMIT } from '../keyMetrics';
 import type { OpenOverlay } from '../sheets/BoardOverlays';
 import { useDispatch } from '../useDispatch';
-import { BOARD_FONT_SCALE_LIMIT, KEY_GAP, type BoardLayout } from './boardLayout';
 
 interface HandButtonsProps {
-  layout: BoardLayout;
+  layout: WindowShape;
   canUndo: boolean;
   isCounting: boolean;
   onOpen: OpenOverlay;
@@ -45,7 +46,7 @@ export const HandButtons = memo(function HandButtons({
       label={t(isCounting ? 'play.board.continueCount' : 'play.board.countHand')}
       isCompact={!isTall}
       isLocked={isLocked}
-      maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+      maxFontSizeMultiplier={isTall ? BOARD_FONT_SCALE_LIMIT : TIGHT_FONT_SCALE_LIMIT}
       onPress={() => onOpen('count')}
       style={layout === 'compact' && styles.fill}
     />
@@ -57,7 +58,11 @@ export const HandButtons = memo(function HandButtons({
       onPress={() => onOpen('ordago')}
       style={[styles.ordago, isTall && styles.half, { borderColor: colors.goldOutline }]}
     >
-      <AppText variant="titleLarge" maxFontSizeMultiplier={1.15} style={styles.ordagoText}>
+      <AppText
+        variant="titleLarge"
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE_LIMIT}
+        style={styles.ordagoText}
+      >
         {t('play.board.ordago')}
       </AppText>
     </TouchTarget>

@@ -11,8 +11,8 @@ import { getSeatPlayerIndex, getSeatTeam } from '@/domain/hand';
 import type { MatchPlayer, Team } from '@/domain/match';
 import { MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from '@/theme';
 
+import { BOARD_FONT_SCALE_LIMIT } from '../keyMetrics';
 import { useDispatch } from '../useDispatch';
-import { BOARD_FONT_SCALE_LIMIT } from './boardLayout';
 
 const NAME_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: BOARD_FONT_SCALE_LIMIT };
 

@@ -6,12 +6,13 @@ import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { findLastEffectiveAction } from '@/domain/action';
 import { TEAMS, type Team } from '@/domain/match';
 import type { MatchState } from '@/domain/scoring';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { spacing } from '@/theme';
 
+import { KEY_GAP } from '../keyMetrics';
 import { BoardOverlays, type OverlayName } from '../sheets/BoardOverlays';
 import { BetCentre } from './BetCentre';
 import { BoardHeader } from './BoardHeader';
-import { KEY_GAP, useBoardLayout } from './boardLayout';
 import { CountHint } from './CountHint';
 import { HandButtons } from './HandButtons';
 import { TeamKeys } from './TeamKeys';
@@ -27,7 +28,7 @@ interface ScoreboardProps {
 export function Scoreboard({ matchState }: ScoreboardProps): ReactElement {
   const { match, actions, hand } = matchState;
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
-  const layout = useBoardLayout();
+  const layout = useWindowShape();
   const isLandscape = layout === 'landscape';
   useForegroundTimer();
 

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Team } from '@/domain/match';
+import { type WindowShape } from '@/hooks/useWindowShape';
 
+import { KEY_GAP } from '../keyMetrics';
 import { StoneKey } from '../StoneKey';
 import { useDispatch } from '../useDispatch';
-import { KEY_GAP, type BoardLayout } from './boardLayout';
 
 interface TeamKeysProps {
   team: Team;
   teamName: string;
   canSubtract: boolean;
-  layout: BoardLayout;
+  layout: WindowShape;
 }
 
 export const TeamKeys = memo(function TeamKeys({

@@ -1,7 +1,7 @@
 // A team's playing card on the Scoreboard: stones, the last change, amarracos and vacas.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
@@ -13,10 +13,10 @@ import type { MatchState } from '@/domain/scoring';
 import { formatSigned } from '@/i18n/formatters';
 import { radius, spacing, useAppTheme } from '@/theme';
 
-import { describeTeamScore } from '../teamText';
+import { BOARD_FONT_SCALE_LIMIT } from '../keyMetrics';
+import { describeTeamScore } from '../playText';
 import { VacaDots } from '../VacaDots';
 import { Amarracos } from './Amarracos';
-import { BOARD_FONT_SCALE_LIMIT } from './boardLayout';
 import { PanelFrame } from './PanelFrame';
 import { PanelHeading } from './PanelHeading';
 import { StoneCount } from './StoneCount';
@@ -35,6 +35,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
   const { match, actions, hand } = matchState;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const summary = getTeamSummary(match, team);
   const lastChange = findLastStoneChange(actions, match.currentGame);
@@ -50,7 +51,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
       <PanelHeading
         team={team}
         name={summary.name}
-        wrapsName={!isWide && longestNameLength > ONE_LINE_NAME_LENGTH}
+        wrapsName={!isWide && longestNameLength * fontScale > ONE_LINE_NAME_LENGTH}
         players={summary.players}
         manoSeat={hand.manoSeat}
       />

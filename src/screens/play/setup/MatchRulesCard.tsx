@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/common/FieldRow';
-import { SegmentedControl, type Option } from '@/components/common/SegmentedControl';
+import { createNumberOptions } from '@/components/common/options';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SelectField } from '@/components/common/SelectField';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import type { League } from '@/domain/league';
@@ -13,10 +14,6 @@ import {
   VACAS_TO_WIN_OPTIONS,
 } from '@/domain/match';
 import type { MatchSetup } from '@/domain/matchSetup';
-
-function createNumberOptions(values: readonly number[]): Option<number>[] {
-  return values.map((value) => ({ value, label: String(value) }));
-}
 
 interface MatchRulesCardProps {
   setup: MatchSetup;

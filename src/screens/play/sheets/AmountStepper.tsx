@@ -9,7 +9,7 @@ import { TouchTarget } from '@/components/common/TouchTarget';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing, useAppTheme } from '@/theme';
 
-import { BOARD_FONT_SCALE_LIMIT, KEY_GAP } from '../scoreboard/boardLayout';
+import { BOARD_FONT_SCALE_LIMIT, KEY_GAP } from '../keyMetrics';
 
 const QUICK_AMOUNTS = [2, 5, 10];
 

@@ -6,8 +6,8 @@ import { RenameTeamsDialog } from '@/components/match/RenameTeamsDialog';
 import type { Lance } from '@/domain/action';
 import type { MatchState } from '@/domain/scoring';
 import { useLastValue } from '@/hooks/useLastValue';
+import { useWindowShape } from '@/hooks/useWindowShape';
 
-import { useBoardLayout } from '../scoreboard/boardLayout';
 import { AbandonDialog } from './AbandonDialog';
 import { CountSheet } from './CountSheet';
 import { LanceSheet } from './LanceSheet';
@@ -30,7 +30,7 @@ interface BoardOverlaysProps {
 
 export function BoardOverlays({ matchState, overlay, onChange }: BoardOverlaysProps): ReactElement {
   const { match } = matchState;
-  const isLandscape = useBoardLayout() === 'landscape';
+  const isLandscape = useWindowShape() === 'landscape';
   const isDialog = overlay === 'notes' || overlay === 'rename' || overlay === 'abandon';
   const openSheet = isDialog ? null : overlay;
   const sheetName = useLastValue(openSheet);

@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { LANCES, type Lance } from '@/domain/action';
 import { radius, useAppTheme, type ColorName } from '@/theme';
 
-import { KEY_GAP } from '../scoreboard/boardLayout';
+import { KEY_GAP, TIGHT_FONT_SCALE_LIMIT } from '../keyMetrics';
 
 function getStepColors(stepOffset: number): { fill: ColorName; text: ColorName } {
   if (stepOffset < 0) return { fill: 'primaryContainer', text: 'onPrimaryContainer' };
@@ -31,7 +31,11 @@ export function CountProgress({ currentLance }: CountProgressProps): ReactElemen
         return (
           <View key={lance} style={[styles.step, { backgroundColor: colors[fill] }]}>
             {stepOffset < 0 && <AppIcon name="check" size={16} color={text} />}
-            <AppText variant="labelMedium" color={text} maxFontSizeMultiplier={1.15}>
+            <AppText
+              variant="labelMedium"
+              color={text}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE_LIMIT}
+            >
               {t(`match.lance.${lance}`)}
             </AppText>
           </View>

@@ -8,9 +8,10 @@ import { PillButton } from '@/components/common/PillButton';
 import type { Lance } from '@/domain/action';
 import type { Command } from '@/domain/command';
 import { ENVIDO_STAKE, getMaxStake, REFUSED_BET_STONES } from '@/domain/lancePayment';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { spacing } from '@/theme';
 
-import { useBoardLayout } from '../scoreboard/boardLayout';
+import { getChipName } from '../playText';
 import { useDispatch } from '../useDispatch';
 import { AmountStepper } from './AmountStepper';
 import { PaymentTable, type PaymentRow } from './PaymentTable';
@@ -24,11 +25,11 @@ export function LanceSheet({ lance, matchState, onClose }: LanceSheetProps): Rea
   const { match, hand } = matchState;
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isLandscape = useBoardLayout() === 'landscape';
+  const isLandscape = useWindowShape() === 'landscape';
   // The state at opening, so that the sheet does not change while it slides away.
   const [{ stake, takenBy }] = useState(hand.lances[lance]);
   const [amount, setAmount] = useState(stake || ENVIDO_STAKE);
-  const name = lance === 'juego' ? t('match.juegoOrPunto') : t(`match.lance.${lance}`);
+  const name = getChipName(lance, t);
   const isBelowMinimumBet = amount < ENVIDO_STAKE;
 
   function submitCommand(command: Command): void {

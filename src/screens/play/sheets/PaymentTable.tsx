@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { TeamLabel } from '@/components/match/TeamLabel';
 import { TEAMS, type Match, type Team } from '@/domain/match';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { spacing } from '@/theme';
 
-import { KEY_GAP, useBoardLayout } from '../scoreboard/boardLayout';
+import { BOARD_FONT_SCALE_LIMIT, KEY_GAP } from '../keyMetrics';
 import { StoneKey } from '../StoneKey';
 
 export interface PaymentRow {
@@ -35,7 +36,7 @@ export function PaymentTable({
   payableTeams = TEAMS,
 }: PaymentTableProps): ReactElement {
   const { t } = useTranslation();
-  const hasTwoColumns = useBoardLayout() === 'landscape' && rows.length > MAX_ROWS_IN_LANDSCAPE;
+  const hasTwoColumns = useWindowShape() === 'landscape' && rows.length > MAX_ROWS_IN_LANDSCAPE;
 
   function renderKey(row: PaymentRow, team: Team): ReactElement {
     if (!payableTeams.includes(team)) return <View style={styles.key} />;
@@ -65,7 +66,11 @@ export function PaymentTable({
               text={match[`team${team}Name`]}
               style={[styles.teamName, team === 'B' && styles.reversed]}
             />
-            <AppText variant="displaySmall" color={`team${team}`} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="displaySmall"
+              color={`team${team}`}
+              maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+            >
               {match[`stones${team}`]}
             </AppText>
           </View>
@@ -76,11 +81,20 @@ export function PaymentTable({
           <View key={row.title} style={[styles.row, hasTwoColumns && styles.halfRow]}>
             {renderKey(row, 'A')}
             <View style={styles.texts}>
-              <AppText variant="titleSmall" align="center">
+              <AppText
+                variant="titleSmall"
+                align="center"
+                maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+              >
                 {row.title}
               </AppText>
               {row.detail ? (
-                <AppText variant="bodySmall" color="onSurfaceVariant" align="center">
+                <AppText
+                  variant="bodySmall"
+                  color="onSurfaceVariant"
+                  align="center"
+                  maxFontSizeMultiplier={BOARD_FONT_SCALE_LIMIT}
+                >
                   {row.detail}
                 </AppText>
               ) : null}

@@ -1,7 +1,13 @@
-// A team's score as a screen reader says it.
+// Texts that several parts of the play screens build.
 import type { TFunction } from 'i18next';
 
+import type { Lance } from '@/domain/action';
 import type { TeamSummary } from '@/domain/match';
+
+/** The fourth lance is juego or punto until the cards are shown. */
+export function getChipName(lance: Lance, t: TFunction): string {
+  return lance === 'juego' ? t('match.juegoOrPunto') : t(`match.lance.${lance}`);
+}
 
 /** "Team A: 28 stones, 1 vaca" */
 export function describeTeamScore({ name, stones, vacas }: TeamSummary, t: TFunction): string {
