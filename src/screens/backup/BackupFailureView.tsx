@@ -8,6 +8,7 @@ import { ScreenFooter } from '@/components/common/DetailScaffold';
 import { EmptyListView } from '@/components/common/EmptyListView';
 import { PillButton } from '@/components/common/PillButton';
 import { MAX_BACKUP_MEGABYTES } from '@/domain/backup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BackupFailure } from '@/stores/backupStore';
 
 const ICON_BY_FAILURE: Record<BackupFailure, IconName> = {
@@ -31,13 +32,15 @@ interface BackupFailureViewProps {
 export function BackupFailureView(props: BackupFailureViewProps): ReactElement {
   const { failure, onRetry, onDismiss } = props;
   const { t } = useTranslation();
+  const title = t(`backup.failures.${failure}.title`);
+  useAnnouncement(title);
   const hint = t(`backup.failures.${failure}.hint`, { maxMegabytes: MAX_BACKUP_MEGABYTES });
   const isFileUsable = failure === 'exportFailed' || failure === 'importFailed';
   return (
     <>
       <EmptyListView
         illustration={<IconBadge icon={ICON_BY_FAILURE[failure]} size={72} />}
-        message={t(`backup.failures.${failure}.title`)}
+        message={title}
         detail={`${hint} ${t('backup.unchanged')}`}
       />
       <ScreenFooter>

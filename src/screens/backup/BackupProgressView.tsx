@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { PillButton } from '@/components/common/PillButton';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import type { ImportProgress } from '@/domain/backup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing, useAppTheme } from '@/theme';
 
 interface BackupProgressViewProps {
@@ -21,11 +22,12 @@ export function BackupProgressView(props: BackupProgressViewProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const title = t(`backup.progress.${task}`);
+  useAnnouncement(title);
   const percent = progress ? Math.round((100 * progress.completedCount) / progress.totalCount) : 0;
   return (
     <ScrollBody style={styles.body}>
       <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
-      <AppText variant="headlineSmall" align="center" aria-live="polite">
+      <AppText variant="headlineSmall" align="center">
         {title}
       </AppText>
       {progress && (

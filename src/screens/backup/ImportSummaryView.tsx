@@ -12,6 +12,7 @@ import { PillButton } from '@/components/common/PillButton';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { hasAdditions, type ImportSummary } from '@/domain/backup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme';
 
 import { RecordCountTiles } from './RecordCountTiles';
@@ -65,6 +66,8 @@ export function ImportSummaryView(props: ImportSummaryViewProps): ReactElement {
   const isEmpty = !hasAdditions(summary);
   const canConfirm = onConfirm !== undefined && !isEmpty;
   const pendingTitle = t(isEmpty ? 'backup.summary.nothingTitle' : 'backup.summary.title');
+  const title = onConfirm ? pendingTitle : t('backup.summary.importedTitle');
+  useAnnouncement(title);
   const remarks = listRemarks(summary, t);
   return (
     <>
@@ -75,8 +78,8 @@ export function ImportSummaryView(props: ImportSummaryViewProps): ReactElement {
             size={64}
             isGold={!onConfirm}
           />
-          <AppText variant="headlineSmall" role="heading" align="center" aria-live="polite">
-            {onConfirm ? pendingTitle : t('backup.summary.importedTitle')}
+          <AppText variant="headlineSmall" role="heading" align="center">
+            {title}
           </AppText>
           {fileName ? (
             <AppText color="onSurfaceVariant" align="center" numberOfLines={2}>
