@@ -25,11 +25,11 @@ function createSampleId(kind: string, index: number, seed: number): string {
 
 /** One statement for a whole log: a statement per action would take minutes in a browser. */
 async function insertActions(connection: SqlConnection, actions: Action[]): Promise<void> {
-  const columns = Object.keys(actions[0] ?? {}).filter((column) => column !== 'id');
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const columns = Object.keys(actions[0] ?? {}).filter((key) => key !== 'id') as (keyof Action)[];
+  const values = columns.map((_column, index) => `value ->> ${index}`);
   await connection.runAsync(
     `INSERT INTO actions (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
-    [JSON.stringify(actions)],
+    [JSON.stringify(actions.map((action) => columns.map((column) => action[column])))],
   );
 }
 
