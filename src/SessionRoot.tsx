@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { TouchGuard } from '@/components/common/TouchGuard';
 import { SessionContext } from '@/hooks/appContexts';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { FailureScreen } from '@/screens/startup/FailureScreen';
@@ -45,6 +46,7 @@ export function SessionRoot({ session }: SessionRootProps): ReactElement {
             </ScreenLayer>
           </Portal.Host>
         </ErrorBoundary>
+        <TouchGuard />
         <ToastHost />
       </QueryClientProvider>
     </SessionContext>

@@ -43,6 +43,7 @@ const command = fc.oneof(
   createCommand('refuseBet', { bettor: team, lance }),
   createCommand('refuseRaise', { raiser: team, lance, earlierStake: stake }),
   createCommand('setMano', { seat: fc.constantFrom(null, 0, 1, 2, 3) }),
+  createCommand('restartCount'),
   createCommand('passMano'),
 );
 

@@ -24,6 +24,7 @@ export type PlayCommand =
   | { type: 'refuseRaise'; raiser: Team; lance: Lance; earlierStake: number }
   | { type: 'countLance'; team: Team; lance: Lance; holding: Holding }
   | { type: 'skipLance'; lance: Lance }
+  | { type: 'restartCount' }
   | { type: 'setMano'; seat: number | null }
   | { type: 'passMano' };
 
@@ -99,6 +100,10 @@ export function resolveCommand(
     case 'skipLance':
       if (command.lance !== getCountLance(hand)) return null;
       return createEvent({ kind: 'skip', lance: command.lance });
+    case 'restartCount':
+      // Clearing a lance that is already counted starts the count again.
+      if (hand.countedLanceCount === 0) return null;
+      return createEvent({ kind: 'bet', lance: 'grande', stake: 0 });
     case 'setMano':
       if (command.seat === hand.manoSeat) return null;
       return createEvent({ kind: 'mano', manoSeat: command.seat });

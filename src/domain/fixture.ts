@@ -2,7 +2,7 @@
 import { createTeamNames, listLineupPlayers, type SavedLineups } from './lineup';
 import type { Match, MatchPlayer } from './match';
 import type { MatchSetup } from './matchSetup';
-import type { Pair } from './roundRobin';
+import type { LegCount, Pair } from './roundRobin';
 
 export type FixtureMatch = Pick<Match, 'id' | 'vacasA' | 'vacasB' | 'winner'>;
 
@@ -62,6 +62,17 @@ export function listFixturePairs(fixtures: Fixture[], members: MatchPlayer[]): P
   return [...pairsByFirstId.values()].filter((pair) =>
     pair.every(({ id }) => members.some((member) => member.id === id)),
   );
+}
+
+/** 2 if the schedule has a return leg, in which the same two pairs meet again. */
+export function countLegs(fixtures: Fixture[]): LegCount {
+  const meetingKeys = fixtures.map((fixture) =>
+    listLineupPlayers(fixture)
+      .map(({ id }) => id)
+      .sort()
+      .join(),
+  );
+  return new Set(meetingKeys).size < meetingKeys.length ? 2 : 1;
 }
 
 export function createFixtureSetup(fixture: Fixture): Partial<MatchSetup> {

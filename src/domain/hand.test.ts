@@ -80,6 +80,12 @@ describe('the count', () => {
     expect(getCountLance(hand)).toBe('grande');
   });
 
+  test('moves on when the lance that it waits for is awarded from its sheet', () => {
+    const award = { type: 'awardLance', team: 'A', lance: 'chica', stones: 2 };
+
+    expect(getCountLance(applyCommands([skipLance('grande'), award]).hand)).toBe('pares');
+  });
+
   test('keeps its position when a lance still to come gets a bet', () => {
     const { hand } = applyCommands([skipLance('grande'), addEnvido('pares')]);
 

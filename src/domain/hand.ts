@@ -61,24 +61,22 @@ function advanceCount(hand: HandState, lance: Lance): HandState {
 }
 
 function setLanceState(hand: HandState, lance: Lance, lanceState: LanceState): HandState {
-  // A bet or refusal on a lance already counted belongs to a new hand. The count starts again,
-  // since it would otherwise never pay that lance.
-  const hasBetOrRefusal = lanceState.stake > 0 || lanceState.takenBy !== null;
-  const isNewHand = hasBetOrRefusal && LANCES.indexOf(lance) < hand.countedLanceCount;
-  return {
-    ...hand,
-    lances: { ...hand.lances, [lance]: lanceState },
-    countedLanceCount: isNewHand ? 0 : hand.countedLanceCount,
-  };
+  return { ...hand, lances: { ...hand.lances, [lance]: lanceState } };
 }
 
 /** Returns the hand after an event that did not end the game. */
 export function reduceHand(hand: HandState, event: ActionEvent): HandState {
   if (event.kind === 'mano') return { ...hand, manoSeat: event.manoSeat };
   if (event.lance === null) return hand;
-  if (isCountStep(event)) return advanceCount(hand, event.lance);
+  const isAward = event.reason === 'award';
+  // Once the count has begun, awarding the lance that it waits for answers that step.
+  const answersCount = isAward && hand.countedLanceCount > 0 && event.lance === getCountLance(hand);
+  if (isCountStep(event) || answersCount) return advanceCount(hand, event.lance);
+
+  // Betting on a lance already counted belongs to a new hand, whose count starts from grande.
+  const isNewHand = !isAward && LANCES.indexOf(event.lance) < hand.countedLanceCount;
   const isRefusal = event.reason === 'bet_refused' || event.reason === 'raise_refused';
-  return setLanceState(hand, event.lance, {
+  return setLanceState(isNewHand ? { ...hand, countedLanceCount: 0 } : hand, event.lance, {
     stake: event.stake ?? 0,
     takenBy: isRefusal ? event.team : null,
   });

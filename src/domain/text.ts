@@ -1,8 +1,15 @@
 // Normalisation of the text that users type, for storing, comparing and searching.
 
+/** Controls, zero-width spaces and direction marks, which pasted text can carry unseen. */
+const INVISIBLE_CHARACTERS = /[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
 /** Composes accents, trims, and collapses inner whitespace. This is the form that is stored. */
 export function cleanText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return removeInvisibleCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Two names are the same when their keys are equal. Accents count: Peña is not Pena. */

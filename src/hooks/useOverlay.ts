@@ -2,6 +2,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { registerOverlay } from '@/stores/overlayStore';
+import { guardTouches } from '@/stores/touchGuardStore';
 
 import { useServices } from './appContexts';
 
@@ -9,9 +10,15 @@ import { useServices } from './appContexts';
 export function useOverlay(isOpen: boolean, onDismiss: () => void): void {
   const { appWindow } = useServices();
   const dismissOverlay = useEffectEvent(onDismiss);
-  useEffect(() => (isOpen ? registerOverlay() : undefined), [isOpen]);
-  useEffect(
-    () => (isOpen ? appWindow.interceptBackButton(() => dismissOverlay()) : undefined),
-    [isOpen, appWindow],
-  );
+  useEffect(() => {
+    if (!isOpen) return;
+    guardTouches();
+    const unregisterOverlay = registerOverlay();
+    const releaseBackButton = appWindow.interceptBackButton(() => dismissOverlay());
+    return () => {
+      guardTouches();
+      unregisterOverlay();
+      releaseBackButton();
+    };
+  }, [isOpen, appWindow]);
 }

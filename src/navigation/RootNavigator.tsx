@@ -19,6 +19,7 @@ import { PlayerProfileScreen } from '@/screens/players/PlayerProfileScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { guardTouches } from '@/stores/touchGuardStore';
 import { useAppTheme } from '@/theme';
 
 import type { StackParams } from './routes';
@@ -41,7 +42,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenListeners={{ blur: guardTouches, beforeRemove: guardTouches }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="MatchSetup" component={MatchSetupScreen} />
         {/* A thumb sliding off an edge key must not close the Scoreboard. */}

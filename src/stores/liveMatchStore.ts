@@ -12,7 +12,7 @@ import type { MatchRepository } from '@/services/storage/matchRepository';
 import { createMatchTimer, type MatchTimer } from './matchTimer';
 
 export const GAME_END_LOCK_MS = 500;
-export const DOUBLE_TAP_LOCK_MS = 350;
+const COUNT_STEP_LOCK_MS = 350;
 
 /** Every method that returns a promise rejects if the database fails. */
 export interface LiveMatch {
@@ -29,7 +29,6 @@ export interface LiveMatch {
   dispatch(command: Command): Promise<Transition | null>;
   /** Stops the timer and saves its time. */
   pause(): Promise<void>;
-  lockInput(durationMs: number): void;
 }
 
 export function createLiveMatchStore(matches: MatchRepository, clock: Clock): StoreApi<LiveMatch> {
@@ -40,6 +39,12 @@ export function createLiveMatchStore(matches: MatchRepository, clock: Clock): St
 
   return createStore<LiveMatch>((set, get) => {
     const isInProgress = (): boolean => get().matchState?.match.status === 'in_progress';
+
+    function lockInput(durationMs: number): void {
+      clearTimeout(unlockTimer);
+      unlockTimer = setTimeout(() => set({ isInputLocked: false }), durationMs);
+      set({ isInputLocked: true });
+    }
 
     function publishMatchState(matchState: MatchState | null): void {
       const isSameMatch = matchState?.match.id === get().matchState?.match.id;
@@ -74,7 +79,7 @@ export function createLiveMatchStore(matches: MatchRepository, clock: Clock): St
 
       dispatch: (command) =>
         mutex.runExclusive(async () => {
-          const { matchState, isInputLocked, lockInput } = get();
+          const { matchState, isInputLocked } = get();
           if (!matchState || (isInputLocked && command.type !== 'undo')) return null;
           const time = { at: clock.getDate().toISOString(), activeMs: timer.getActiveMs() };
           const transition = applyAction(matchState, command, time);
@@ -82,7 +87,7 @@ export function createLiveMatchStore(matches: MatchRepository, clock: Clock): St
 
           await matches.saveTransition(transition);
           if (transition.gameWinner) lockInput(GAME_END_LOCK_MS);
-          else if (isCountStep(transition.action)) lockInput(DOUBLE_TAP_LOCK_MS);
+          else if (isCountStep(transition.action)) lockInput(COUNT_STEP_LOCK_MS);
           publishMatchState(transition.state);
           return transition;
         }),
@@ -96,12 +101,6 @@ export function createLiveMatchStore(matches: MatchRepository, clock: Clock): St
           await matches.saveActiveTime(matchState.match.id, activeMs);
           set({ matchState: { ...matchState, match: { ...matchState.match, activeMs } } });
         });
-      },
-
-      lockInput(durationMs) {
-        clearTimeout(unlockTimer);
-        unlockTimer = setTimeout(() => set({ isInputLocked: false }), durationMs);
-        set({ isInputLocked: true });
       },
     };
   });

@@ -72,6 +72,15 @@ test('the position and the bets of a count survive a force-quit', async () => {
   expect(screen.getByLabelText('Add 4 to Team B, Chica')).toBeEnabled();
 });
 
+test('a count that was left half way can start over, keeping the bets', async () => {
+  await renderScoreboard();
+  await pressControls('Count hand', 'Skip grande', 'Close', 'Add 3 to Team A', 'Envido on Chica');
+
+  await pressControls('Continue count', 'Start over', 'Skip grande');
+
+  expect(screen.getByLabelText('Add 2 to Team A, Chica')).toBeEnabled();
+});
+
 test('the count opens again for the next hand', async () => {
   await renderScoreboard();
   await pressControls('Count hand', 'Skip grande', 'Skip chica', 'Skip pares', 'Skip juego');

@@ -45,7 +45,14 @@ test('acceptance check 7: Rematch starts the same teams and rules at 0–0', asy
 test('it shows the winners, each game, the duration and the location', async () => {
   await renderEndScreen();
 
-  for (const text of ['Primos win', 'Ane and Luis', 'Órdago', '30–10', '1 min', 'No location']) {
+  for (const text of [
+    'Primos win',
+    'Ane and Luis',
+    '0–0 Órdago',
+    '30–10',
+    '1 min',
+    'No location',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

@@ -22,8 +22,8 @@ interface SheetProps {
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const LIST_SNAP_POINTS = ['92%'];
-/** Touches are swallowed this long after opening or closing, when a new key is under the finger. */
-const DOUBLE_TAP_GUARD_MS = 300;
+/** Leaves time for the closing animation. */
+const UNMOUNT_DELAY_MS = MOTION_DURATION_MS + 50;
 
 function SheetSurface({
   isOpen,
@@ -40,12 +40,6 @@ function SheetSurface({
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
-  const [isOpening, setIsOpening] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
     else sheetRef.current?.close();
@@ -96,7 +90,6 @@ function SheetSurface({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
-      {(isOpening || !isOpen) && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -118,7 +111,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (isOpen || !isMounted) return;
-    const timer = setTimeout(() => setIsMounted(false), DOUBLE_TAP_GUARD_MS);
+    const timer = setTimeout(() => setIsMounted(false), UNMOUNT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
 

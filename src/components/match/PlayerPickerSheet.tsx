@@ -20,6 +20,7 @@ import type { Player } from '@/domain/player';
 import { searchPlayers } from '@/domain/playerSearch';
 import { cleanText } from '@/domain/text';
 import { useLastValue } from '@/hooks/useLastValue';
+import { guardTouches } from '@/stores/touchGuardStore';
 import { spacing } from '@/theme';
 
 import { TeamLabel } from './TeamLabel';
@@ -57,6 +58,7 @@ export function PlayerPickerSheet(props: PlayerPickerSheetProps): ReactElement {
 
   function pickPlayer({ id, name }: PlayerChoice): void {
     if (props.team === null) return;
+    guardTouches();
     const changes = { [`team${team}Players`]: [...teamPlayers, { id, name }] };
     props.onChange(changes);
     changeTeam(findTeamWithFreeSlot({ ...lineups, ...changes }, team));

@@ -2,14 +2,8 @@
 import type { TFunction } from 'i18next';
 
 import type { Action } from '@/domain/action';
-import { getSeatPlayerIndex, getSeatTeam } from '@/domain/hand';
-import { getTeamSummary, type Match } from '@/domain/match';
-
-/** The name of the player at `seat`, or of their team if the seat has no named player. */
-export function getSeatName(match: Match, seat: number): string {
-  const { name, players } = getTeamSummary(match, getSeatTeam(seat));
-  return players[getSeatPlayerIndex(seat)]?.name ?? name;
-}
+import { getSeatTeam } from '@/domain/hand';
+import type { Match } from '@/domain/match';
 
 /** The lance that `action` is tagged with, or an empty string. */
 export function getLanceName({ lance, reason }: Action, t: TFunction): string {
@@ -35,9 +29,10 @@ export function describeAction(action: Action, match: Match, t: TFunction): stri
     case 'skip':
       return t('match.log.skipped', { lance });
     case 'mano':
+      // By team: its players can change seats later, and the entry must stay true.
       return action.manoSeat === null
         ? t('match.log.manoRemoved')
-        : t('match.log.mano', { name: getSeatName(match, action.manoSeat) });
+        : t('match.log.mano', { name: match[`team${getSeatTeam(action.manoSeat)}Name`] });
     case 'undo':
       return t('match.log.undo');
   }

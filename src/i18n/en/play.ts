@@ -83,6 +83,7 @@ export const play = {
       juego: 'Who won juego?',
     },
     skip: { grande: 'Skip grande', chica: 'Skip chica', pares: 'Skip pares', juego: 'Skip juego' },
+    restart: 'Start over',
     includesBet: 'Includes the bet of {{stake}}',
     noBet: 'No bet',
     afterRefusal: 'Taken by a refusal',

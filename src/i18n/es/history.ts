@@ -13,7 +13,7 @@ export const history: typeof english = {
   deletion: {
     action: 'Eliminar la partida',
     title: '¿Eliminar esta partida?',
-    message: 'El resultado, las notas y las jugadas se borran para siempre.',
+    message: 'El resultado, las notas y los apuntes se borran para siempre.',
     leagueMessage: 'Dejará de contar en la clasificación de {{league}}.',
     done: 'Partida eliminada',
   },
@@ -26,7 +26,7 @@ export const history: typeof english = {
     goal_other: 'A {{count}} vacas',
     startedAt: 'Hora de inicio: {{time}}',
     abandonedAt: 'Abandonada en el juego {{game}}, con {{score}}',
-    recordedHint: 'Se jugó en otra mesa, así que no tiene jugadas ni duración.',
+    recordedHint: 'Se jugó en otra mesa, así que no tiene apuntes ni duración.',
     correctResult: 'Corregir el resultado',
     emptyLog: 'En esta partida no se apuntó nada.',
   },

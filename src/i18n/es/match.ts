@@ -7,7 +7,7 @@ export const match: typeof english = {
   juegoOrPunto: 'Juego/Punto',
   ordago: 'Órdago',
   game: 'Juego {{game}}',
-  actions: 'Jugadas',
+  actions: 'Apuntes',
   stones_one: '{{count}} piedra',
   stones_other: '{{count}} piedras',
   vacas_one: '{{count}} vaca',
@@ -32,6 +32,6 @@ export const match: typeof english = {
     undo: 'Deshacer',
     undone: 'deshecho',
     vaca: 'Vaca',
-    empty: 'Aún no hay piedras. Aquí saldrá cada jugada.',
+    empty: 'Aún no hay piedras. Aquí saldrá cada apunte.',
   },
 };

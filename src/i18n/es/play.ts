@@ -91,6 +91,7 @@ export const play: typeof english = {
       pares: 'Saltar pares',
       juego: 'Saltar juego',
     },
+    restart: 'Desde grande',
     includesBet: 'Incluye el envite de {{stake}}',
     noBet: 'Sin envite',
     afterRefusal: 'Envite no querido',
@@ -132,6 +133,6 @@ export const play: typeof english = {
     title: 'Victoria de {{team}}',
     gameResult: 'Juego {{game}}: {{result}}, gana {{team}}',
     rematch: 'Revancha',
-    undo: 'Deshacer la última jugada',
+    undo: 'Deshacer el último apunte',
   },
 };

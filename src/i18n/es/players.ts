@@ -39,7 +39,7 @@ export const players: typeof english = {
     recentForm: 'Racha',
     recentFormLabel: 'Racha, de la más antigua a la última: {{outcomes}}',
     outcomeInitial: { won: 'G', lost: 'P' },
-    bestPartner: 'Mejor pareja',
+    bestPartner: 'Mejor compañero',
     toughestRival: 'Rival más duro',
     partnerRecord: 'Ganadas: {{won}} de {{played}}',
     rivalRecord: 'Perdidas: {{lost}} de {{played}}',

@@ -1,4 +1,4 @@
-import { createFixtureSetup } from '@/domain/fixture';
+import { countLegs, createFixtureSetup } from '@/domain/fixture';
 
 import { dumpTables, failStatements } from '../../../test/sqlJsConnection';
 import { createTestLeague, FOUR_NAMES, SIX_NAMES } from '../../../test/testLeagues';
@@ -144,4 +144,14 @@ test("a deleted player's fixtures are deleted", async () => {
   await league.repositories.players.removePlayer(league.getPlayer('Ane').id);
 
   expect(await listStatuses(league)).toEqual([]);
+});
+
+test.each([1, 2])('a schedule of %i legs is recognised as such', async (legCount) => {
+  const { repositories, leagueId, getPlayer } = await createTestLeague(SIX_NAMES);
+  const playerIds = SIX_NAMES.map((name) => getPlayer(name).id);
+  const pairs = [0, 2, 4].map((index) => playerIds.slice(index, index + 2));
+
+  await repositories.fixtures.generateFixtures(leagueId, pairs, legCount);
+
+  expect(countLegs(await repositories.fixtures.listFixtures(leagueId))).toBe(legCount);
 });

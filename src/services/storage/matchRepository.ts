@@ -10,7 +10,7 @@ import {
 } from '@/domain/match';
 import type { MatchSetup, PlayerChoice } from '@/domain/matchSetup';
 import { createMatchState, type MatchState, type Transition } from '@/domain/scoring';
-import { cleanText } from '@/domain/text';
+import { cleanText, removeInvisibleCharacters } from '@/domain/text';
 
 import { insertAction, selectActions } from './actionRows';
 import { updateRow, type SqlConnection, type SqlValue } from './database';
@@ -144,7 +144,8 @@ export function createMatchRepository(context: StorageContext): MatchRepository 
 
     saveActiveTime: (matchId, activeMs) => updateMatch(matchId, { activeMs }),
     saveLocation: (matchId, location) => updateMatch(matchId, { ...location }),
-    saveNotes: (matchId, notes) => updateMatch(matchId, { notes }),
+    saveNotes: (matchId, notes) =>
+      updateMatch(matchId, { notes: removeInvisibleCharacters(notes) }),
     renameTeams: (matchId, teamNames) => updateMatch(matchId, cleanTeamNames(teamNames)),
     abandonMatchInProgress: () => database.write(abandonMatchInProgress),
 

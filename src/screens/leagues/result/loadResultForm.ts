@@ -3,6 +3,7 @@ import { listMembers } from '@/domain/league';
 import { listLineupPlayers } from '@/domain/lineup';
 import type { Player } from '@/domain/player';
 import type { ResultDraft } from '@/domain/recordedResult';
+import { loadDefaultRules } from '@/hooks/loadDefaultRules';
 import { loadRoster } from '@/hooks/useRoster';
 import type { StackParams } from '@/navigation/routes';
 import type { Repositories } from '@/services/storage/repositories';
@@ -14,29 +15,25 @@ export interface ResultFormData {
 }
 
 async function loadDraft(
-  { fixtures, history, matches, settings }: Repositories,
+  repositories: Repositories,
   params: StackParams['RecordResult'],
   now: Date,
 ): Promise<ResultDraft> {
   if ('matchId' in params) {
-    const matchState = await matches.findMatchState(params.matchId);
+    const matchState = await repositories.matches.findMatchState(params.matchId);
     if (!matchState) throw new Error(`matches has no row with id ${params.matchId}`);
     return matchState.match;
   }
 
   const { leagueId, fixtureId } = params;
-  const leagueFixtures = fixtureId ? await fixtures.listFixtures(leagueId) : [];
+  const leagueFixtures = fixtureId ? await repositories.fixtures.listFixtures(leagueId) : [];
   const fixture = leagueFixtures.find(({ id }) => id === fixtureId);
-  // A league plays every match by the same rules, so its latest match gives the best defaults.
-  const [latestMatch] = await history.listMatches({ leagueId }, null);
-  const { defaultPoints, defaultVacas } = await settings.getSettings();
   return {
     leagueId,
     fixtureId: fixture?.id ?? null,
     teamAPlayers: fixture?.teamAPlayers ?? [],
     teamBPlayers: fixture?.teamBPlayers ?? [],
-    pointsPerGame: latestMatch?.pointsPerGame ?? defaultPoints,
-    vacasToWin: latestMatch?.vacasToWin ?? defaultVacas,
+    ...(await loadDefaultRules(repositories, leagueId)),
     vacasA: null,
     vacasB: null,
     startedAt: now.toISOString(),

@@ -13,7 +13,7 @@ import type { MatchState } from '@/domain/scoring';
 import { useLiveMatch } from '@/hooks/appContexts';
 import { useNotesDraft } from '@/hooks/useNotesDraft';
 import { useWindowShape } from '@/hooks/useWindowShape';
-import { DOUBLE_TAP_LOCK_MS } from '@/stores/liveMatchStore';
+import { guardTouches } from '@/stores/touchGuardStore';
 import { spacing } from '@/theme';
 
 import { useDispatch } from '../useDispatch';
@@ -35,15 +35,14 @@ export function EndView({ matchState, winner, onOpenSetup, onDone }: EndViewProp
   const startMatch = useStartMatch();
   const notesDraft = useNotesDraft(matchState.match);
   const isLocked = useLiveMatch((liveMatch) => liveMatch.isInputLocked);
-  const lockInput = useLiveMatch((liveMatch) => liveMatch.lockInput);
   const isLandscape = useWindowShape() === 'landscape';
 
-  /** The lock keeps a second tap from reaching the Scoreboard, which can appear under the finger. */
+  /** The guard keeps a second tap from reaching the Scoreboard, which can appear under the finger. */
   function getButtonProps(action: () => unknown): { isLocked: boolean; onPress: () => void } {
     return {
       isLocked,
       async onPress() {
-        lockInput(DOUBLE_TAP_LOCK_MS);
+        guardTouches();
         if (await notesDraft.flush()) action();
       },
     };

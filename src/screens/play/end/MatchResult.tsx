@@ -31,7 +31,8 @@ export function MatchResult({ matchState, winner }: MatchResultProps): ReactElem
   const [first, second] = players.map((player) => player.name);
 
   function renderGame({ game, winner: team, isOrdago, ...stones }: GameResult): ReactElement {
-    const result = isOrdago ? t('match.ordago') : formatScore(stones.stonesA, stones.stonesB);
+    const score = formatScore(stones.stonesA, stones.stonesB);
+    const result = isOrdago ? `${score} ${t('match.ordago')}` : score;
     return (
       <View
         key={game}

@@ -40,7 +40,9 @@ export function CountSheet({ matchState, onClose }: BoardSheetProps): ReactEleme
   const lanceState = hand.lances[lance];
   const question = t(`play.count.question.${lance}`);
   const lastAction = findLastEffectiveAction(actions);
-  const canStepBack = hand.countedLanceCount > 0 && !!lastAction && isCountStep(lastAction);
+  const hasBegun = hand.countedLanceCount > 0;
+  // After other actions Undo would not step back, and the position may belong to an earlier hand.
+  const wasInterrupted = hasBegun && !!lastAction && !isCountStep(lastAction);
 
   useEffect(() => {
     if (hasEnded) onClose();
@@ -69,10 +71,10 @@ export function CountSheet({ matchState, onClose }: BoardSheetProps): ReactEleme
         <PillButton
           isCompact
           mode="outlined"
-          icon="undo"
-          label={t('play.board.undo')}
-          disabled={!canStepBack}
-          onPress={() => dispatch({ type: 'undo' })}
+          icon={wasInterrupted ? 'restart' : 'undo'}
+          label={t(wasInterrupted ? 'play.count.restart' : 'play.board.undo')}
+          disabled={!hasBegun}
+          onPress={() => dispatch({ type: wasInterrupted ? 'restartCount' : 'undo' })}
         />
         <PillButton
           isCompact

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/common/PillButton';
-import { getSeatName } from '@/components/match/actionText';
-import { getNextSeat, getSeatTeam, SEAT_COUNT } from '@/domain/hand';
+import { getNextSeat, getSeatPlayerIndex, getSeatTeam, SEAT_COUNT } from '@/domain/hand';
+import { getTeamSummary, type Match } from '@/domain/match';
 import { useSave } from '@/hooks/useSave';
+import { guardTouches } from '@/stores/touchGuardStore';
 
 import { useDispatch } from '../useDispatch';
 import type { BoardSheetProps } from './sheetProps';
@@ -13,6 +14,12 @@ import { SheetQuestion } from './SheetQuestion';
 import { TeamChoices, type TeamChoice } from './TeamChoices';
 
 const ALL_SEATS = [0, 1, 2, 3];
+
+/** The name of the player at `seat`, or of their team if the seat has no named player. */
+function getSeatName(match: Match, seat: number): string {
+  const { name, players } = getTeamSummary(match, getSeatTeam(seat));
+  return players[getSeatPlayerIndex(seat)]?.name ?? name;
+}
 
 export function ManoSheet({ matchState, onClose }: BoardSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +39,7 @@ export function ManoSheet({ matchState, onClose }: BoardSheetProps): ReactElemen
   }
 
   function selectMano(seat: number | null): void {
+    guardTouches();
     void dispatch({ type: 'setMano', seat });
     if (seat !== null && playerCount === SEAT_COUNT) setManoSeat(seat);
     else onClose();
