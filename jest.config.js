@@ -35,5 +35,7 @@ function createProject(platform, testFilePattern) {
 module.exports = {
   // The first rendered test of a run also compiles React Native.
   testTimeout: 300_000,
+  // Each rendered test file leaves memory behind, up to the heap limit in one long process.
+  workerIdleMemoryLimit: '1GB',
   projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
 };
