@@ -8,6 +8,7 @@ import { Portal } from 'react-native-paper';
 import { ToastHost } from '@/components/common/ToastHost';
 import { TouchGuard } from '@/components/common/TouchGuard';
 import { SessionContext } from '@/hooks/appContexts';
+import { FormattersContext, useCreateFormatters } from '@/hooks/useFormatters';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { FailureScreen } from '@/screens/startup/FailureScreen';
 import { useOverlayStore } from '@/stores/overlayStore';
@@ -31,24 +32,27 @@ interface SessionRootProps {
 }
 
 export function SessionRoot({ session }: SessionRootProps): ReactElement {
+  const formatters = useCreateFormatters();
   return (
     <SessionContext value={session}>
-      <QueryClientProvider client={session.queryClient}>
-        <ErrorBoundary
-          fallbackRender={({ resetErrorBoundary }) => (
-            <FailureScreen cause="crash" onRetry={resetErrorBoundary} />
-          )}
-        >
-          {/* Sheets and dialogs mount here: inside the session's contexts and under the toast. */}
-          <Portal.Host>
-            <ScreenLayer>
-              <RootNavigator />
-            </ScreenLayer>
-          </Portal.Host>
-        </ErrorBoundary>
-        <TouchGuard />
-        <ToastHost />
-      </QueryClientProvider>
+      <FormattersContext value={formatters}>
+        <QueryClientProvider client={session.queryClient}>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <FailureScreen cause="crash" onRetry={resetErrorBoundary} />
+            )}
+          >
+            {/* Sheets and dialogs mount here: inside the session's contexts and under the toast. */}
+            <Portal.Host>
+              <ScreenLayer>
+                <RootNavigator />
+              </ScreenLayer>
+            </Portal.Host>
+          </ErrorBoundary>
+          <TouchGuard />
+          <ToastHost />
+        </QueryClientProvider>
+      </FormattersContext>
     </SessionContext>
   );
 }

@@ -9,7 +9,10 @@ import type { Session } from '@/stores/session';
 export const ServicesContext = createContext<Services | null>(null);
 export const SessionContext = createContext<Session | null>(null);
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
   const value = use(context);
   if (!value) throw new Error(`${contextName} has no provider above this component`);
   return value;

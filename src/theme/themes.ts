@@ -2,7 +2,7 @@
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { palettes, type Palette, type ThemeName } from './palettes';
-import { typeScale } from './typography';
+import { fontFamilies, typeScale } from './typography';
 
 export type AppTheme = MD3Theme & { colors: Palette };
 
@@ -11,7 +11,10 @@ function createTheme(themeName: ThemeName): AppTheme {
   const palette = palettes[themeName];
   return {
     ...baseTheme,
-    fonts: typeScale,
+    fonts: {
+      ...typeScale,
+      default: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 },
+    },
     colors: {
       ...baseTheme.colors,
       ...palette,

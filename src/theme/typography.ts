@@ -30,8 +30,7 @@ function createTypeStyle(fontFamily: string, fontSize: number, lineHeight: numbe
   return { fontFamily, fontSize, lineHeight, fontWeight: '400', letterSpacing: 0 };
 }
 
-export const typeScale: MD3Theme['fonts'] = {
-  default: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 },
+export const typeScale = {
   displayLarge: createTypeStyle(fontFamilies.score, 72, 80),
   displayMedium: createTypeStyle(fontFamilies.score, 40, 46),
   displaySmall: createTypeStyle(fontFamilies.score, 22, 28),

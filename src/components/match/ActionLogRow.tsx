@@ -1,5 +1,5 @@
 // One row of the action log: a game's heading, or an action with its time, stones and score.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -86,7 +86,10 @@ interface ActionLogRowProps {
   match: Match;
 }
 
-export function ActionLogRow({ row, match }: ActionLogRowProps): ReactElement {
+export const ActionLogRow = memo(function ActionLogRow({
+  row,
+  match,
+}: ActionLogRowProps): ReactElement {
   const { t } = useTranslation();
   if (row.type === 'action') return <ActionEntry action={row.action} match={match} />;
   return (
@@ -94,7 +97,7 @@ export function ActionLogRow({ row, match }: ActionLogRowProps): ReactElement {
       {t('match.game', { game: row.game })}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },

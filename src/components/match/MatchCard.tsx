@@ -1,6 +1,6 @@
 // A match in a list: its date in bold, league and duration, and a chip for each team.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
@@ -21,7 +21,10 @@ interface MatchCardProps extends Pick<
   isLocked?: boolean;
 }
 
-export function MatchCard({ match, ...targetProps }: MatchCardProps): ReactElement {
+export const MatchCard = memo(function MatchCard({
+  match,
+  ...targetProps
+}: MatchCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay, formatTime, formatDuration } = useFormatters();
@@ -76,7 +79,7 @@ export function MatchCard({ match, ...targetProps }: MatchCardProps): ReactEleme
       </View>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },

@@ -1,5 +1,5 @@
 // A match card that slides left to reveal Delete, which screen readers get as an action.
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,7 +16,10 @@ interface SwipeableMatchCardProps {
   onDelete: (match: Match) => void;
 }
 
-export function SwipeableMatchCard({ match, onDelete }: SwipeableMatchCardProps): ReactElement {
+export const SwipeableMatchCard = memo(function SwipeableMatchCard({
+  match,
+  onDelete,
+}: SwipeableMatchCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -72,7 +75,7 @@ export function SwipeableMatchCard({ match, onDelete }: SwipeableMatchCardProps)
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { borderRadius: radius.card },

@@ -1,13 +1,12 @@
 // "Who wins?": the user taps in two to four hands and reads the winner of every lance.
 import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CardFan } from '@/components/artwork/CardFan';
 import { AppText } from '@/components/common/AppText';
 import { DetailScaffold, ScreenFooter } from '@/components/common/DetailScaffold';
 import { PillButton } from '@/components/common/PillButton';
-import { ScrollBody } from '@/components/common/ScrollBody';
 import { compareHands, emptyHandEntry, reduceHandEntry } from '@/domain/handComparison';
 import { useIsShortWindow } from '@/hooks/useWindowShape';
 import { useSettings } from '@/stores/settingsStore';
@@ -40,7 +39,8 @@ export function HandComparerScreen(): ReactElement {
         />
       }
     >
-      <ScrollBody style={styles.body}>
+      {/* Not `ScrollBody`: with no text field, its keyboard handling would only slow each tap. */}
+      <ScrollView contentContainerStyle={styles.body}>
         <View style={styles.seats}>
           {entry.hands.map((cards, seatIndex) => (
             <SeatHand
@@ -66,7 +66,7 @@ export function HandComparerScreen(): ReactElement {
         <View style={styles.kingCount}>
           <KingCountControl />
         </View>
-      </ScrollBody>
+      </ScrollView>
       <ScreenFooter>
         <RankKeypad
           entry={entry}
@@ -80,7 +80,7 @@ export function HandComparerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.sm, paddingBottom: spacing.xs },
+  body: { flexGrow: 1, paddingHorizontal: spacing.lg, gap: spacing.sm, paddingBottom: spacing.xs },
   seats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   halfWidthSeat: { flexGrow: 1, flexBasis: '40%' },
   quarterWidthSeat: { flex: 1 },

@@ -1,12 +1,12 @@
 // The choice of 8 or 4 reyes, remembered in the settings and shared by both tools.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useSettings } from '@/stores/settingsStore';
 
-export function KingCountControl(): ReactElement {
+export const KingCountControl = memo(function KingCountControl(): ReactElement {
   const { t } = useTranslation();
   const selectedKingCount = useSettings((settings) => settings.kingCount);
   const updateSettings = useUpdateSettings();
@@ -21,4 +21,4 @@ export function KingCountControl(): ReactElement {
       onChange={(kingCount) => updateSettings({ kingCount })}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 // A seat's number in the order of play. Partners share a colour.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,7 +11,11 @@ interface SeatDiscProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SeatDisc({ seatIndex, size = 20, style }: SeatDiscProps): ReactElement {
+export const SeatDisc = memo(function SeatDisc({
+  seatIndex,
+  size = 20,
+  style,
+}: SeatDiscProps): ReactElement {
   const { colors } = useAppTheme();
   const team = seatIndex % 2 === 0 ? 'A' : 'B';
   return (
@@ -32,7 +36,7 @@ export function SeatDisc({ seatIndex, size = 20, style }: SeatDiscProps): ReactE
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
