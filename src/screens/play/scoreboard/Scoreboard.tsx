@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/common/ScreenFrame';
 import { findLastEffectiveAction } from '@/domain/action';
-import { TEAMS, type Team } from '@/domain/match';
+import { findLastStoneChange } from '@/domain/gameLog';
+import { getTeamSummary, TEAMS, type Team } from '@/domain/match';
 import type { MatchState } from '@/domain/scoring';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { spacing } from '@/theme';
@@ -30,6 +31,7 @@ export function Scoreboard({ matchState }: ScoreboardProps): ReactElement {
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const layout = useWindowShape();
   const isLandscape = layout === 'landscape';
+  const lastChange = findLastStoneChange(actions, match.currentGame);
   useForegroundTimer();
 
   const renderKeys = (team: Team): ReactElement => (
@@ -44,7 +46,16 @@ export function Scoreboard({ matchState }: ScoreboardProps): ReactElement {
   const panels = (
     <View style={styles.panels}>
       {TEAMS.map((team) => (
-        <TeamPanel key={team} team={team} matchState={matchState} />
+        <TeamPanel
+          key={team}
+          team={team}
+          {...getTeamSummary(match, team)}
+          pointsPerGame={match.pointsPerGame}
+          vacasToWin={match.vacasToWin}
+          manoSeat={hand.manoSeat}
+          lastChange={lastChange?.team === team ? lastChange : null}
+          longestNameLength={Math.max(match.teamAName.length, match.teamBName.length)}
+        />
       ))}
     </View>
   );

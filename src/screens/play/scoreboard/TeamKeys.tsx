@@ -10,6 +10,28 @@ import { KEY_GAP } from '../keyMetrics';
 import { StoneKey } from '../StoneKey';
 import { useDispatch } from '../useDispatch';
 
+interface AddKeyProps {
+  team: Team;
+  teamName: string;
+  stones: number;
+  isWide: boolean;
+}
+
+const AddKey = memo(function AddKey({ team, teamName, stones, isWide }: AddKeyProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <StoneKey
+      team={team}
+      stones={stones}
+      emphasis={stones === 1 ? 'filled' : 'tonal'}
+      label={t('play.board.add', { stones, team: teamName })}
+      onPress={() => dispatch({ type: 'addStones', team, stones })}
+      style={isWide ? styles.wideKey : styles.key}
+    />
+  );
+});
+
 interface TeamKeysProps {
   team: Team;
   teamName: string;
@@ -27,14 +49,12 @@ export const TeamKeys = memo(function TeamKeys({
   const dispatch = useDispatch();
 
   const renderAddKey = (stones: number): ReactElement => (
-    <StoneKey
+    <AddKey
       key={stones}
       team={team}
+      teamName={teamName}
       stones={stones}
-      emphasis={stones === 1 ? 'filled' : 'tonal'}
-      label={t('play.board.add', { stones, team: teamName })}
-      onPress={() => dispatch({ type: 'addStones', team, stones })}
-      style={stones === 1 && layout !== 'landscape' ? styles.wideKey : styles.key}
+      isWide={stones === 1 && layout !== 'landscape'}
     />
   );
   const subtractKey = (

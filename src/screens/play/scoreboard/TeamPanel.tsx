@@ -1,15 +1,14 @@
 // A team's playing card on the Scoreboard: stones, the last change, amarracos and vacas.
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { getLanceName } from '@/components/match/actionText';
-import { findLastStoneChange } from '@/domain/gameLog';
+import type { Action } from '@/domain/action';
 import { isAdentro } from '@/domain/lancePayment';
-import { getTeamSummary, type Team } from '@/domain/match';
-import type { MatchState } from '@/domain/scoring';
+import type { MatchRules, Team, TeamSummary } from '@/domain/match';
 import { formatSigned } from '@/i18n/formatters';
 import { radius, spacing, useAppTheme } from '@/theme';
 
@@ -26,47 +25,48 @@ const PANEL_PADDING = 12;
 const TWO_ROW_MIN_HEIGHT = 290;
 const ONE_LINE_NAME_LENGTH = 12;
 
-interface TeamPanelProps {
+/** Plain values, so that a tap for one team does not render the other's panel. */
+interface TeamPanelProps extends TeamSummary, MatchRules {
   team: Team;
-  matchState: MatchState;
+  manoSeat: number | null;
+  /** The latest change of this game, if it was to this team's stones. */
+  lastChange: Action | null;
+  longestNameLength: number;
 }
 
-export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
-  const { match, actions, hand } = matchState;
+export const TeamPanel = memo(function TeamPanel(props: TeamPanelProps): ReactElement {
+  const { team, stones, pointsPerGame, lastChange, longestNameLength } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const summary = getTeamSummary(match, team);
-  const lastChange = findLastStoneChange(actions, match.currentGame);
-  const hasAdentro = isAdentro(summary.stones, match.pointsPerGame);
+  const hasAdentro = isAdentro(stones, pointsPerGame);
   const innerWidth = Math.max(0, size.width - 2 * PANEL_PADDING);
-  const longestNameLength = Math.max(match.teamAName.length, match.teamBName.length);
   const isWide = size.width > size.height && size.width > 220;
 
-  const vacaDots = <VacaDots vacas={summary.vacas} vacasToWin={match.vacasToWin} />;
+  const vacaDots = <VacaDots vacas={props.vacas} vacasToWin={props.vacasToWin} />;
   return (
     <SurfaceCard onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.panel}>
       <PanelFrame team={team} />
       <PanelHeading
         team={team}
-        name={summary.name}
+        name={props.name}
         wrapsName={!isWide && longestNameLength * fontScale > ONE_LINE_NAME_LENGTH}
-        players={summary.players}
-        manoSeat={hand.manoSeat}
+        players={props.players}
+        manoSeat={props.manoSeat}
       />
       <View
         accessible
         role="group"
-        aria-label={describeTeamScore(summary, t)}
+        aria-label={describeTeamScore(props, t)}
         accessibilityHint={hasAdentro ? t('play.board.adentro') : undefined}
         style={styles.score}
       >
         <View style={styles.stones}>
-          <StoneCount stones={summary.stones} maxWidth={innerWidth} />
+          <StoneCount stones={stones} maxWidth={innerWidth} />
           <View style={styles.status}>
             {isWide && vacaDots}
-            {lastChange?.team === team && (
+            {lastChange && (
               <AppText
                 variant="labelMedium"
                 color={`team${team}`}
@@ -92,8 +92,8 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
         </View>
         <Amarracos
           team={team}
-          stones={summary.stones}
-          pointsPerGame={match.pointsPerGame}
+          stones={stones}
+          pointsPerGame={pointsPerGame}
           rowCount={!isWide && size.height >= TWO_ROW_MIN_HEIGHT ? 2 : 1}
           maxWidth={isWide ? innerWidth * 0.6 : innerWidth - spacing.md}
         />
@@ -101,7 +101,7 @@ export function TeamPanel({ team, matchState }: TeamPanelProps): ReactElement {
       </View>
     </SurfaceCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: 0, padding: PANEL_PADDING, paddingBottom: spacing.lg },

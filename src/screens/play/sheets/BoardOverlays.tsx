@@ -54,15 +54,17 @@ export function BoardOverlays({ matchState, overlay, onChange }: BoardOverlaysPr
 
   return (
     <>
-      <Sheet
-        key={sheetName}
-        isOpen={openSheet !== null}
-        onDismiss={closeOverlay}
-        hasList={sheetName === 'log'}
-        maxWidth={isLandscape ? LANDSCAPE_SHEET_WIDTH : undefined}
-      >
-        {sheetName && renderSheet(sheetName)}
-      </Sheet>
+      {sheetName && (
+        <Sheet
+          key={sheetName}
+          isOpen={openSheet !== null}
+          onDismiss={closeOverlay}
+          hasList={sheetName === 'log'}
+          maxWidth={isLandscape ? LANDSCAPE_SHEET_WIDTH : undefined}
+        >
+          {renderSheet(sheetName)}
+        </Sheet>
+      )}
       {overlay === 'notes' && <NotesDialog match={match} onDismiss={closeOverlay} />}
       {overlay === 'rename' && <RenameTeamsDialog match={match} onDismiss={closeOverlay} />}
       {overlay === 'abandon' && <AbandonDialog matchId={match.id} onDismiss={closeOverlay} />}
