@@ -14,6 +14,7 @@ export interface PreviewOptions {
   sample?: SampleName;
   /** Saved only if no setting has been saved yet. */
   theme?: Settings['theme'];
+  locationPermission?: 'denied';
   startupFault?: 'unreadable' | 'newer';
 }
 
@@ -62,6 +63,9 @@ async function seedDatabase(
 export function applyPreviewOptions(services: Services, options: PreviewOptions): Services {
   return {
     ...services,
+    location: options.locationPermission
+      ? { ...services.location, getPermissionStatus: async () => 'denied' }
+      : services.location,
     async openConnection() {
       if (options.startupFault === 'unreadable') throw new Error('startupFault is "unreadable"');
       const connection = await services.openConnection();

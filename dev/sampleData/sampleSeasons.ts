@@ -23,7 +23,7 @@ const club: SeasonOptions = {
 const longNames: SeasonOptions = {
   ...club,
   playerNames: club.playerNames.map((name) => `${name} Goikoetxea Mendizabal`.slice(0, 30)),
-  teamNames: ['Muslaris de Zumaia 7', 'Hermandad Mano Buena', 'Campeones del Mundo!'],
+  teamNames: ['Muslaris de Barañáin', 'Hermandad Mano Buena', 'Campeones del Mundo!'],
   leagueNames: [
     'Campeonato de invierno de la Sociedad 27',
     'Memorial de las fiestas de San Bartolomé',

@@ -70,11 +70,14 @@ export const historyScenes: Scene[] = [
   },
   {
     name: 'settings',
-    async run({ t, press, capture }) {
+    locationPermission: 'denied',
+    async run({ page, t, press, capture }) {
       const getPageLabel = (textKey: 'about' | 'privacy'): string =>
         `${t(`settings.${textKey}.title`)}, ${t(`settings.${textKey}.hint`)}`;
       await press(t('settings.title'));
       await capture('list');
+      await getControl(page, getPageLabel('about')).scrollIntoViewIfNeeded();
+      await capture('location-denied');
       await press(getPageLabel('privacy'));
       await capture('privacy');
       await press(t('common.back'), getPageLabel('about'));

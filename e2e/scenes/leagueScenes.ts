@@ -79,9 +79,15 @@ export const leagueScenes: Scene[] = [
     async run(context) {
       const { page, t, press, capture } = context;
       await runSeason(context);
+      await press(/ 3–1 /);
+      await capture('recorded-detail');
+      await press(t('common.back'));
       await press(matchPrefix(`${t('leagues.fixtures.play')}: `), t('play.setup.start'));
       await getControl(page, t('play.board.ordago')).waitFor();
-      await press(t('common.back'), t('common.moreOptions'), t('leagues.edit'));
+      await press(t('common.back'), matchPrefix(`${t('leagues.fixtures.play')}: `));
+      await press(t('play.setup.start'));
+      await capture('match-conflict');
+      await press(t('common.cancel'), t('common.back'), t('common.moreOptions'), t('leagues.edit'));
       // The draw is random, and six removals leave no fixture with four members.
       await press('Ane', 'Iker', 'Jon', 'José', 'Marta', 'Nerea', t('common.save'));
       await capture('remove-members');
@@ -105,7 +111,14 @@ export const leagueScenes: Scene[] = [
       await getControl(page, t('match.vacasToWin')).selectOption({ label: '9' });
       await press(t('leagues.result.save'));
       await capture('result-incomplete');
-      await press(t('common.back'), t('common.discard'), t('common.back'));
+      await press(t('common.back'));
+      await capture('discard');
+      await press(t('common.discard'), t('common.back'));
+      await page.evaluate(() => (globalThis.databaseFault = 'stall'));
+      await press(LEAGUE_CARD);
+      await capture('loading');
+      await page.evaluate(() => (globalThis.databaseFault = undefined));
+      await press(t('common.back'));
       await page.evaluate(() => (globalThis.databaseFault = 'read'));
       await press(LEAGUE_CARD);
       await capture('failed');

@@ -10,6 +10,8 @@ import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { ScreenFrame } from './ScreenFrame';
 
+const LONG_TITLE_LENGTH = 24;
+
 interface DetailScaffoldProps {
   title: string;
   actions?: ReactNode;
@@ -25,7 +27,7 @@ export function DetailScaffold({ title, actions, children }: DetailScaffoldProps
       <View style={styles.header}>
         <IconAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
         <AppText
-          variant="headlineSmall"
+          variant={title.length > LONG_TITLE_LENGTH ? 'titleLarge' : 'headlineSmall'}
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}

@@ -54,13 +54,7 @@ export const MatchCard = memo(function MatchCard({
         <AppText variant="titleSmall" style={styles.date}>
           {date}
         </AppText>
-        <AppText
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          style={styles.details}
-        >
+        <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.details}>
           {details}
         </AppText>
       </View>
