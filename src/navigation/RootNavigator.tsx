@@ -37,6 +37,8 @@ export function RootNavigator(): ReactElement {
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
+    // A detached screen can measure 0 × 0, and its list then mounts rows and loads pages to fill it.
+    detachPreviousScreen: false,
     ...(isMotionReduced && { animation: 'none' }),
   };
 
